@@ -1,0 +1,3 @@
+export * from "./corpus";
+export * from "./folds";
+export * from "./harte";
