@@ -1,0 +1,11 @@
+export * from "./barEdits";
+export * from "./drafts";
+export { SONG_LIMITS, type SongLimit, SongLimitError } from "./limits";
+export * from "./meter";
+export * from "./noteEvents";
+export * from "./schema";
+export type { SectionDraft } from "./sectionContent";
+export * from "./sectionEdits";
+export * from "./selectors";
+export * from "./songEdits";
+export { countCodePoints, truncateText } from "./text";
