@@ -1,0 +1,2 @@
+DROP TABLE database_epoch;
+DROP TABLE songs;

@@ -1,0 +1,96 @@
+//! Assembles the HTTP server and its background tasks, and shuts them down together.
+
+use std::net::{SocketAddr, TcpListener};
+use std::sync::Arc;
+
+use actix_web::dev::Server;
+use actix_web::{App, HttpServer, web};
+use anyhow::Context;
+use tokio_cron_scheduler::JobScheduler;
+use tracing_actix_web::TracingLogger;
+
+use crate::auth::{self, CodeHasher, Mailer};
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::database::Database;
+use crate::events::{self, EventHub};
+use crate::state::AppState;
+use crate::{http, jobs, songs};
+
+pub struct Application {
+    address: SocketAddr,
+    scheduler: JobScheduler,
+    server: Server,
+    state: web::Data<AppState>,
+}
+
+impl Application {
+    /// Applies pending migrations and binds the socket. Nothing is served until [`Self::run_until`].
+    pub async fn build(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
+        let database = Database::open(config.database).await?;
+        let scheduler =
+            jobs::build_scheduler(&config.cleanup_schedule, database.clone(), clock.clone())
+                .await?;
+        let state = web::Data::new(AppState {
+            clock,
+            code_hasher: CodeHasher::new(),
+            database,
+            event_hub: EventHub::new(config.heartbeat_interval),
+            mailer: Mailer::new(config.smtp.build(), config.mail_from),
+            trusted_proxies: config.trusted_proxies,
+        });
+
+        let listener = TcpListener::bind(config.bind_address)
+            .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
+        let address = listener.local_addr()?;
+        let worker_state = state.clone();
+        let server = HttpServer::new(move || {
+            App::new()
+                .app_data(worker_state.clone())
+                .wrap(http::build_default_headers())
+                .wrap(http::build_cors(&config.allowed_origins))
+                .wrap(TracingLogger::<http::RequestSpan>::new())
+                .configure(auth::configure_routes)
+                .configure(songs::configure_routes)
+                .configure(events::configure_routes)
+                .configure(|routes| http::configure_routes(routes, &config.static_directory))
+        })
+        // A client that closes its event stream frees its slot at once, not at a later heartbeat.
+        .h1_allow_half_closed(false)
+        .tcp_nodelay(true)
+        .disable_signals()
+        .listen(listener)?
+        .run();
+
+        Ok(Self {
+            address,
+            scheduler,
+            server,
+            state,
+        })
+    }
+
+    pub fn address(&self) -> SocketAddr {
+        self.address
+    }
+
+    /// Serves until `shutdown` resolves, then ends the event streams and finishes open requests.
+    pub async fn run_until(mut self, shutdown: impl Future<Output = ()>) -> anyhow::Result<()> {
+        self.scheduler.start().await?;
+        let server_handle = self.server.handle();
+        let mut server_task = tokio::spawn(self.server);
+        tracing::info!("listening on http://{}", self.address);
+
+        tokio::select! {
+            () = shutdown => {}
+            never = events::relay_notifications(&self.state) => match never {},
+            result = &mut server_task => return Ok(result??),
+        }
+
+        tracing::info!("shutting down");
+        self.state.event_hub.close();
+        server_handle.stop(true).await;
+        self.scheduler.shutdown().await?;
+        Ok(server_task.await??)
+    }
+}
