@@ -47,12 +47,12 @@ export function getKeySignature(key: Key): number {
 
 /**
  * Creates a key whose `spelling` agrees with its signature. Without `spelling`, takes the signature
- * with fewer accidentals, and sharps on a tie.
+ * with fewer accidentals, and flats on a tie.
  * @example createKey(1, "major") // D♭ major
  * @example createKey(10, "major", "sharp") // B♭ major: A♯ major has no signature
  */
 export function createKey(root: PitchClass, mode: Mode, spelling?: Key["spelling"]): Key {
-  const defaultSpelling = countFifths(root, mode) <= 6 ? "sharp" : "flat";
+  const defaultSpelling = countFifths(root, mode) < 6 ? "sharp" : "flat";
   const signature = getKeySignature({ root, mode, spelling: spelling ?? defaultSpelling });
   return createKeyFromSignature(signature, mode);
 }

@@ -1,0 +1,1 @@
+export { encodeMidi } from "./midi";
