@@ -1,0 +1,21 @@
+export {
+  type PullPosition,
+  type PullResult,
+  type PushResult,
+  type RequestContext,
+  type Session,
+  type SyncClient,
+  SyncError,
+  type SyncErrorCode,
+} from "./client";
+export { CODE_LENGTH, extractCodeDigits, parseEmail } from "./signInInput";
+export { type SongRecord, toSongKey, type VersionedSong } from "./songRecord";
+export {
+  SongRepository,
+  type SongRepositoryDependencies,
+  type SongRepositoryEvent,
+} from "./songRepository";
+export { serializeRecord } from "./storage";
+export { SyncEngine, type SyncProgress } from "./syncEngine";
+export { SyncScheduler } from "./syncScheduler";
+export { type Version, versionSchema } from "./version";
