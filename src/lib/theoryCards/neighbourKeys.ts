@@ -1,0 +1,37 @@
+import { createKey, getKeySignature, type Key, MODE_SEMITONES, type Mode } from "@/lib/theory";
+
+import { getTonicMidi } from "./intervals";
+
+export type FifthDirection = "down" | "up";
+
+const FIFTH_SEMITONES = 7;
+
+/** The degree index that gains an accidental: F to F♯ and B to B♭, from C major or A minor. */
+const CHANGED_DEGREE_INDEXES: Record<Mode, Record<FifthDirection, number>> = {
+  major: { up: 3, down: 6 },
+  minor: { up: 5, down: 1 },
+};
+
+export type NeighbourKey = {
+  key: Key;
+  /** The degree index, in the original key, of the one note that the two scales do not share. */
+  changedDegreeIndex: number;
+  /** The degree index, in the neighbour, of the original key's tonic. */
+  tonicDegreeIndex: number;
+};
+
+/** The adjacent key on the circle. Past seven accidentals it is the enharmonic key. */
+export function getNeighbourKey(key: Key, direction: FifthDirection): NeighbourKey {
+  const step = direction === "up" ? 1 : -1;
+  const spelling = getKeySignature(key) + step < 0 ? "flat" : "sharp";
+  return {
+    key: createKey(key.root + step * FIFTH_SEMITONES, key.mode, spelling),
+    changedDegreeIndex: CHANGED_DEGREE_INDEXES[key.mode][direction],
+    tonicDegreeIndex: direction === "up" ? 3 : 4,
+  };
+}
+
+/** The ascending scale as MIDI notes, from the tonic to its octave. */
+export function listScaleMidiNotes(key: Key): number[] {
+  return [...MODE_SEMITONES[key.mode], 12].map((semitones) => getTonicMidi(key) + semitones);
+}
