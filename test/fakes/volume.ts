@@ -1,0 +1,5 @@
+import type { VolumeService } from "@/services/volume";
+
+export function createFakeVolume({ isMuted = false } = {}): VolumeService {
+  return { isMuted: async () => isMuted };
+}
