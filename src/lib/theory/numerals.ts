@@ -1,7 +1,7 @@
 import { Interval } from "tonal";
 
 import type { Chord } from "./chords";
-import { getDegreePitchClass, type Key } from "./keys";
+import { getDegreePitchClass, type Key, type Mode } from "./keys";
 import { formatAccidental, toPitchClass } from "./notes";
 import {
   CHORD_QUALITIES,
@@ -21,6 +21,12 @@ const ROMAN_LABEL_PATTERN = /^([♭♯]?)([IV]+|[iv]+)(.*)$/;
 const ALTERATIONS: Record<string, number> = { "♭": -1, "♯": 1 };
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 
+/** Labels by mode, quality and semitones above the tonic. Every edit relabels the whole song. */
+const romanLabelCache: Record<Mode, Partial<Record<ChordQuality, string[]>>> = {
+  major: {},
+  minor: {},
+};
+
 function hasMinorThird(quality: ChordQuality): boolean {
   const triad = getTriadQuality(quality);
   return triad === "min" || triad === "dim";
@@ -33,11 +39,16 @@ export function getChordDegree(chord: Chord, key: Key): ChordDegree {
   return { degree: step + 1, alteration };
 }
 
-function formatRomanLabel(chord: Chord, key: Key): string {
+function buildRomanLabel(chord: Chord, key: Key): string {
   const { degree, alteration } = getChordDegree(chord, key);
   const numeral = ROMAN_NUMERALS[degree - 1] ?? "";
   const casedNumeral = hasMinorThird(chord.quality) ? numeral.toLowerCase() : numeral;
   return formatAccidental(alteration) + casedNumeral + formatRomanSuffix(chord.quality);
+}
+
+function formatRomanLabel(chord: Chord, key: Key): string {
+  const labels = (romanLabelCache[key.mode][chord.quality] ??= []);
+  return (labels[toPitchClass(chord.root - key.root)] ??= buildRomanLabel(chord, key));
 }
 
 /** Nashville numbers count from the major scale in both modes. */

@@ -15,8 +15,8 @@ const MAX_VOICES = 4;
 /** Interval numbers in the order that a chord with too many tones omits them. */
 const OMISSION_ORDER = [1, 5, 9];
 
-/** Bounded by 12 roots × 37 qualities × 2. */
-const candidateCache = new Map<string, Candidate[]>();
+/** Candidate lists by quality, then by root: 0 to 11 keep the root, 12 to 23 may omit it. */
+const candidateCache: Partial<Record<ChordQuality, Candidate[][]>> = {};
 
 /** The voices as ascending semitones above the root, within one octave. */
 function selectVoices(quality: ChordQuality, keepsRoot: boolean): number[] {
@@ -45,13 +45,11 @@ function buildCandidates(chord: Chord, keepsRoot: boolean): Candidate[] {
 }
 
 function getCandidates(chord: Chord, keepsRoot: boolean): Candidate[] {
-  const cacheKey = `${chord.root} ${chord.quality} ${keepsRoot}`;
-  let candidates = candidateCache.get(cacheKey);
-  if (!candidates) {
-    candidates = buildCandidates(chord, keepsRoot);
-    candidateCache.set(cacheKey, candidates);
-  }
-  return candidates;
+  const candidateLists = (candidateCache[chord.quality] ??= []);
+  return (candidateLists[keepsRoot ? chord.root : chord.root + 12] ??= buildCandidates(
+    chord,
+    keepsRoot,
+  ));
 }
 
 /**
