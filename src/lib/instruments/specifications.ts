@@ -58,6 +58,6 @@ export function getPlayableRange(instrument: Instrument): Range {
   return { min: openStringMidi.min, max: openStringMidi.max + maxFret };
 }
 
-export function hasChordShapes(instrument: Instrument): boolean {
+export function hasChordShapes(instrument: Instrument): instrument is "guitar" | "ukulele" {
   return instrument === "guitar" || instrument === "ukulele";
 }
