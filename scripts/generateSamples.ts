@@ -12,6 +12,8 @@ import { getSampleBankLayout, NOTE_PEAK } from "@/lib/audio/sampleBank";
 import { encodeWav, SAMPLE_RATE } from "@/lib/audio/wav";
 import { INSTRUMENTS, type Instrument } from "@/lib/instruments";
 
+import { getPeak, measureDetuneCents } from "./samples/analysis";
+
 const OUTPUT_DIRECTORY = path.join(__dirname, "../assets/samples");
 /** Zero-based. General MIDI has no ukulele; the nylon-string guitar is the nearest timbre. */
 const GENERAL_MIDI_PROGRAMS: Record<Instrument, number> = {
@@ -28,16 +30,24 @@ const VELOCITY = 0.7;
 const NOTE_SPACING_SECONDS = 6;
 const NOTE_HOLD_SECONDS = 4;
 const ONSET_THRESHOLD = 0.01;
+const SILENCE_THRESHOLD = 1e-4;
 const FADE_FRACTION = 0.2;
+const PITCH_BEND_RANGE_CENTS = 200;
+/** `addPitchBend` reads -1 to 1 but writes its value unscaled, as a signed 14-bit integer. */
+const MAX_PITCH_BEND = 8192;
+
+type TunedNote = { midi: number; correctionCents: number };
 
 /** Returns the interleaved stereo output of fluidsynth for `notes` played one after another. */
-function synthesiseNotes(soundFontPath: string, program: number, notes: number[]): Float32Array {
+function synthesiseNotes(soundFontPath: string, program: number, notes: TunedNote[]): Float32Array {
   const midi = new Midi();
   const track = midi.addTrack();
   track.instrument.number = program;
-  notes.forEach((note, index) => {
+  notes.forEach(({ midi: midiNote, correctionCents }, index) => {
     const time = index * NOTE_SPACING_SECONDS;
-    track.addNote({ midi: note, time, duration: NOTE_HOLD_SECONDS, velocity: VELOCITY });
+    const value = Math.round((correctionCents / PITCH_BEND_RANGE_CENTS) * MAX_PITCH_BEND);
+    track.addPitchBend({ time, value });
+    track.addNote({ midi: midiNote, time, duration: NOTE_HOLD_SECONDS, velocity: VELOCITY });
   });
 
   const directory = mkdtempSync(path.join(tmpdir(), "samples-"));
@@ -70,10 +80,6 @@ function mixToMono(stereo: Float32Array): Float32Array {
   );
 }
 
-function getPeak(frames: Float32Array): number {
-  return frames.reduce((peak, frame) => Math.max(peak, Math.abs(frame)), 0);
-}
-
 /** Trims the leading silence, normalises to `NOTE_PEAK` and fades the end. */
 function extractNote(rendered: Float32Array, frameCount: number): Int16Array {
   const threshold = getPeak(rendered) * ONSET_THRESHOLD;
@@ -85,19 +91,36 @@ function extractNote(rendered: Float32Array, frameCount: number): Int16Array {
   return frames;
 }
 
+function renderSamples(
+  soundFontPath: string,
+  instrument: Instrument,
+  notes: TunedNote[],
+): { midi: number; frames: Int16Array }[] {
+  const { noteFrameCount } = getSampleBankLayout(instrument);
+  const program = GENERAL_MIDI_PROGRAMS[instrument];
+  const rendered = mixToMono(synthesiseNotes(soundFontPath, program, notes));
+  return notes.map(({ midi }, index) => {
+    const startFrame = index * NOTE_SPACING_SECONDS * SAMPLE_RATE;
+    const held = rendered.subarray(startFrame, startFrame + NOTE_HOLD_SECONDS * SAMPLE_RATE);
+    if (getPeak(held) < SILENCE_THRESHOLD) {
+      throw new Error(`MIDI note ${midi} is silent on ${instrument}`);
+    }
+    return { midi, frames: extractNote(held, noteFrameCount) };
+  });
+}
+
+/** Renders twice: some of the sound font's notes are out of tune, and the first pass finds them. */
 function generateSampleBank(soundFontPath: string, instrument: Instrument): void {
   const { notes, noteFrameCount } = getSampleBankLayout(instrument);
-  const rendered = mixToMono(
-    synthesiseNotes(soundFontPath, GENERAL_MIDI_PROGRAMS[instrument], notes),
+  const untunedNotes = notes.map((midi) => ({ midi, correctionCents: 0 }));
+  const tunedNotes = renderSamples(soundFontPath, instrument, untunedNotes).map(
+    ({ midi, frames }) => ({ midi, correctionCents: -measureDetuneCents(frames, midi) }),
   );
-  const frames = new Int16Array(notes.length * noteFrameCount);
-  notes.forEach((note, index) => {
-    const startFrame = index * NOTE_SPACING_SECONDS * SAMPLE_RATE;
-    const noteFrames = rendered.subarray(startFrame, startFrame + NOTE_HOLD_SECONDS * SAMPLE_RATE);
-    if (getPeak(noteFrames) < 1e-4) throw new Error(`MIDI note ${note} is silent on ${instrument}`);
-    frames.set(extractNote(noteFrames, noteFrameCount), index * noteFrameCount);
-  });
-  writeFileSync(path.join(OUTPUT_DIRECTORY, `${instrument}.wav`), encodeWav(frames));
+  const bankFrames = new Int16Array(notes.length * noteFrameCount);
+  renderSamples(soundFontPath, instrument, tunedNotes).forEach(({ frames }, index) =>
+    bankFrames.set(frames, index * noteFrameCount),
+  );
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${instrument}.wav`), encodeWav(bankFrames));
 }
 
 const soundFontPath = process.argv[2];

@@ -1,7 +1,8 @@
-import { getNoteFrames, type SampleBank } from "./sampleBank";
+import { getNoteFrames, PIANO_NOTE_SECONDS, type SampleBank } from "./sampleBank";
 import { toFrameCount } from "./wav";
 
 const RELEASE_FRAME_COUNT = toFrameCount(0.015);
+const SILENCE = toFramePairs(new Int16Array(toFrameCount(PIANO_NOTE_SECONDS)));
 
 /** Fades the last `fadeFrameCount` frames to zero, in place. */
 export function fadeOut(frames: Int16Array, fadeFrameCount: number): void {
@@ -26,14 +27,22 @@ export function addFrames(
   }
 }
 
-/** Sums up to five voices in one pass, which an interpreter runs far faster than a pass each. */
+function toFramePairs(frames: Int16Array): Int32Array {
+  return new Int32Array(frames.buffer, frames.byteOffset, frames.length >> 1);
+}
+
+/**
+ * Sums up to five voices. This loop is nearly all of a song's rendering time and Hermes interprets
+ * it, so it makes one pass and adds two frames at a time as one 32-bit integer. The samples'
+ * headroom rules out overflow; the carry between a pair's frames is at most 4, or -78 dBFS.
+ */
 function sumVoices(target: Int16Array, voices: Int16Array[]): void {
-  const frameCount = target.length;
-  const silence = new Int16Array(frameCount);
-  const [first = silence, second = silence, third = silence, fourth = silence, fifth = silence] =
-    voices;
-  for (let index = 0; index < frameCount; index++) {
-    target[index] =
+  const sums = toFramePairs(target);
+  const pairCount = sums.length;
+  const [first = SILENCE, second = SILENCE, third = SILENCE, fourth = SILENCE, fifth = SILENCE] =
+    voices.map(toFramePairs);
+  for (let index = 0; index < pairCount; index++) {
+    sums[index] =
       (first[index] ?? 0) +
       (second[index] ?? 0) +
       (third[index] ?? 0) +
@@ -50,9 +59,7 @@ export function mixNotes(
 ): Int16Array {
   const voices = notes.map((note) => getNoteFrames(bank, note, maxFrameCount));
   const frames = new Int16Array(Math.max(...voices.map((voice) => voice.length)));
-  const [firstVoice] = voices;
-  if (firstVoice && voices.length === 1) frames.set(firstVoice);
-  else sumVoices(frames, voices);
+  sumVoices(frames, voices);
   fadeOut(frames, RELEASE_FRAME_COUNT);
   return frames;
 }

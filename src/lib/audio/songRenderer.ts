@@ -8,7 +8,7 @@ import { PIANO_NOTE_SECONDS, type SampleBank } from "./sampleBank";
 import { getBarKey, getBarSeconds, type TrackBar, type TrackPlan } from "./trackPlan";
 import { encodeWavHeader, SAMPLE_RATE, toFrameCount, toPcmBytes } from "./wav";
 
-const MAX_CACHE_BYTE_COUNT = 24 * 1024 * 1024;
+const MAX_CACHE_BYTE_COUNT = 16 * 1024 * 1024;
 /** The count-in has no chords to leave room for. */
 const COUNT_IN_GAIN = 3;
 
