@@ -4,7 +4,7 @@ use actix_web::dev::Payload;
 use actix_web::web::BytesMut;
 use actix_web::{FromRequest, HttpMessage, HttpRequest};
 use futures_util::TryStreamExt;
-use serde::de::DeserializeOwned;
+use serde::de::{DeserializeOwned, IgnoredAny};
 
 use crate::error::ApiError;
 
@@ -38,7 +38,8 @@ impl JsonBody {
         }
         let bytes = read_payload(self.payload).await?;
         let mut deserializer = serde_json::Deserializer::from_slice(&bytes);
-        let value = serde_path_to_error::deserialize(&mut deserializer).map_err(convert_error)?;
+        let value = serde_path_to_error::deserialize(&mut deserializer)
+            .map_err(|error| convert_error(&error, &bytes))?;
         deserializer.end().map_err(build_malformed_body_error)?;
         Ok(value)
     }
@@ -65,15 +66,13 @@ fn build_malformed_body_error(cause: impl std::fmt::Display) -> ApiError {
     ApiError::MalformedRequest(format!("body: {cause}"))
 }
 
-fn convert_error(error: serde_path_to_error::Error<serde_json::Error>) -> ApiError {
-    let field = match error.path().to_string() {
-        path if path == "." || path == "?" => "body".to_owned(),
-        path => path,
-    };
-    let cause = error.into_inner();
-    if cause.is_data() {
-        ApiError::invalid_field(field, cause)
-    } else {
-        ApiError::MalformedRequest(format!("{field}: {cause}"))
+fn convert_error(error: &serde_path_to_error::Error<serde_json::Error>, body: &[u8]) -> ApiError {
+    // `Error::is_syntax` cannot decide this: it is also true for a number in place of an enum.
+    if let Err(syntax_error) = serde_json::from_slice::<IgnoredAny>(body) {
+        return build_malformed_body_error(syntax_error);
+    }
+    match error.path().iter().next() {
+        Some(_) => ApiError::invalid_field(error.path(), error.inner()),
+        None => ApiError::invalid_field("body", error.inner()),
     }
 }

@@ -58,7 +58,7 @@ pub struct Section {
     pub order: SectionOrder,
     pub bar_count: BarCount,
     pub lyrics: Lyrics,
-    /// Up to four for each bar, on distinct pulses; a bar's first chord starts at pulse 0.
+    /// Up to four for each bar, by increasing `startPulse`; a bar's first chord starts at pulse 0.
     pub chord_slots: Vec<ChordSlot>,
 }
 

@@ -120,9 +120,8 @@ fn check_bars(slots: &[ChordSlot]) -> Result<(), Violation> {
         let pulses = pulses_by_bar.entry(slot.bar_index).or_default();
         pulses.push(slot.start_pulse.into());
     }
-    for (bar_index, mut pulses) in pulses_by_bar {
+    for (bar_index, pulses) in pulses_by_bar {
         let bar_index = i64::from(bar_index);
-        pulses.sort_unstable();
         require!(
             pulses.len() <= MAX_CHORDS_PER_BAR,
             "chordSlots",
@@ -131,12 +130,12 @@ fn check_bars(slots: &[ChordSlot]) -> Result<(), Violation> {
         require!(
             pulses.first() == Some(&0),
             "chordSlots",
-            "barIndex {bar_index} has no chord at startPulse 0"
+            "barIndex {bar_index} must begin with a chord at startPulse 0"
         );
         require!(
             pulses.is_sorted_by(|earlier, later| earlier < later),
             "chordSlots",
-            "barIndex {bar_index} has two chords with the same startPulse"
+            "barIndex {bar_index} must list its chords by increasing startPulse"
         );
     }
     Ok(())
