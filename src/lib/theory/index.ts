@@ -11,3 +11,6 @@ export * from "./spelling";
 export * from "./suggestions";
 export * from "./transposition";
 export * from "./voicing";
+export * from "./detectKey";
+export { matchQuality } from "./matchQuality";
+export * from "./parseChordSymbol";
