@@ -1,5 +1,5 @@
 export { countChordUsage, suggestCapo } from "./chordShapes/capo";
-export { findChordShapes, findEasiestShape } from "./chordShapes/findChordShapes";
+export { findChordShapes, findEasiestShape, getShapeNotes } from "./chordShapes/findChordShapes";
 export { layoutChordShape } from "./chordShapes/layout";
 export type { ChordShapeLayout } from "./chordShapes/layout";
 export type { ChordShape } from "./chordShapes/types";
@@ -7,3 +7,6 @@ export { getPlayableRange, hasChordShapes, STRING_INSTRUMENTS } from "./specific
 export { getDefaultTuning, getDefaultTuningId, listPresetTunings, resolveTuning } from "./tunings";
 export { INSTRUMENTS } from "./types";
 export type { Instrument, Range, StringInstrument, Tuning } from "./types";
+export * from "./customTunings";
+export * from "./fretboard";
+export * from "./pitch";

@@ -87,3 +87,11 @@ export function findChordShapes(chord: Chord, tuning: Tuning, capoFret = 0): Cho
 export function findEasiestShape(chord: Chord, tuning: Tuning, capoFret = 0): ChordShape | null {
   return findEasiestShapes(chord, tuning, capoFret, 1)[0] ?? null;
 }
+
+/** The MIDI notes that `shape` sounds, in string order. */
+export function getShapeNotes({ frets }: ChordShape, { strings }: Tuning, capoFret = 0): number[] {
+  return strings.flatMap((openMidi, index) => {
+    const fret = frets[index] ?? null;
+    return fret === null ? [] : [openMidi + capoFret + fret];
+  });
+}
