@@ -1,0 +1,121 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { AppText } from "@/components/ui";
+import type { ScaleNote } from "@/lib/scales";
+import { fonts, type Theme, useTheme, withOpacity } from "@/themes";
+
+import { getDegreeShapePath } from "../DegreeShape";
+
+/** A sounding note is enlarged inside a halo. A muted one is outside the highlighted chord. */
+export type MarkerEmphasis = "normal" | "sounding" | "muted";
+
+type NoteMarkerProps = {
+  note: ScaleNote;
+  label: string;
+  /** The diameter, in points. A colour-blind shape's corners extend beyond it. */
+  size: number;
+  emphasis?: MarkerEmphasis;
+  /** Separates the marker from a piano key that is as dark, or as light, as the theme's text. */
+  hasOutline?: boolean;
+};
+
+type MarkerPaint = { fill: string; stroke: string; strokeWidth: number; text: string };
+
+const SHAPE_CANVAS_SCALE = 1.6;
+const HALO_SCALE = 1.4;
+
+function getMarkerPaint(note: ScaleNote, emphasis: MarkerEmphasis, theme: Theme): MarkerPaint {
+  const { colors, usesShapes } = theme;
+  const { fill, onFill } = theme.degrees[note.degree];
+  if (emphasis === "muted") {
+    const { strongBorder, secondaryText } = colors;
+    return { fill: colors.fill, stroke: strongBorder, strokeWidth: 1, text: secondaryText };
+  }
+  // The pale colour-blind fills need an outline to stand out from the board.
+  const stroke = usesShapes ? colors.text : fill;
+  return note.isAlternate
+    ? { fill: colors.background, stroke, strokeWidth: 2.5, text: colors.text }
+    : { fill, stroke, strokeWidth: 1, text: onFill };
+}
+
+/** One note of a scale, in its degree's colour. The root is square; with shapes, every degree differs. */
+export const NoteMarker = memo(function NoteMarker({
+  note,
+  label,
+  size,
+  emphasis = "normal",
+  hasOutline = false,
+}: NoteMarkerProps): ReactElement {
+  const theme = useTheme();
+  const paint = getMarkerPaint(note, emphasis, theme);
+  const { fill, strokeWidth, text } = paint;
+  const stroke =
+    hasOutline && paint.stroke === theme.colors.text ? theme.colors.background : paint.stroke;
+  const isRoot = note.degree === 1;
+  const canvasSize = size * SHAPE_CANVAS_SCALE;
+  const haloSize = size * HALO_SCALE;
+  const fontSize = Math.max(9, Math.round(size * 0.4));
+
+  return (
+    <View
+      style={[
+        styles.marker,
+        { width: size, height: size },
+        emphasis === "sounding" && styles.sounding,
+      ]}
+    >
+      {emphasis === "sounding" && (
+        <View
+          style={{
+            position: "absolute",
+            width: haloSize,
+            height: haloSize,
+            borderRadius: haloSize * (isRoot ? 0.34 : 0.5),
+            backgroundColor: withOpacity(stroke, 0.3),
+          }}
+        />
+      )}
+      {theme.usesShapes && !isRoot ? (
+        <Svg width={canvasSize} height={canvasSize} style={styles.shape}>
+          <Path
+            testID="degree-shape"
+            d={getDegreeShapePath(note.degree, canvasSize / 2, canvasSize / 2, size / 2 - 0.5)}
+            fill={fill}
+            stroke={stroke}
+            strokeWidth={strokeWidth}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      ) : (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            {
+              borderRadius: size * (isRoot ? 0.26 : 0.5),
+              borderWidth: strokeWidth,
+              borderColor: stroke,
+              backgroundColor: fill,
+            },
+          ]}
+        />
+      )}
+      <AppText
+        allowFontScaling={false}
+        color={text}
+        isCentered
+        style={[styles.label, { fontSize, lineHeight: size }]}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  marker: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+  sounding: { transform: [{ scale: 1.15 }] },
+  shape: { position: "absolute" },
+  label: { fontFamily: fonts.bold },
+});

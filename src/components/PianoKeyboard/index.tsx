@@ -1,0 +1,121 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { useContentWidth } from "@/components/ui";
+import { useNoteNames } from "@/hooks/useNoteNames";
+import { getDefaultTuning, getOctave } from "@/lib/instruments";
+import { getStartMidi, spellRootName } from "@/lib/scales";
+import { toPitchClass } from "@/lib/theory";
+import { createThemedStyles, sizes, spacing, useTheme } from "@/themes";
+
+import { DiagramViewport } from "../DiagramViewport";
+import { NoteMarker } from "../NoteMarker";
+import { type DiagramProps, getMarkerEmphasis } from "../NoteMarker/diagram";
+import { useNoteLabels } from "../NoteMarker/useNoteLabels";
+import { createKeyboardGeometry, type KeyFrame } from "./geometry";
+
+const PIANO = getDefaultTuning("piano");
+
+/** A scale on a keyboard that opens at the root's middle octave. Every key can be played. */
+export function PianoKeyboard({
+  notes,
+  labelMode = "notes",
+  highlightedPitchClasses,
+  activeMidi,
+  onPressNote,
+  isCompact = false,
+  expandedHeight,
+}: DiagramProps): ReactElement {
+  const { t } = useTranslation("instruments");
+  const { isDark } = useTheme();
+  const styles = useStyles();
+  const { speakNote } = useNoteNames();
+  const { formatLabel, speakScaleNote, speakScaleNotes } = useNoteLabels();
+  const [viewportWidth, setViewportWidth] = useState(useContentWidth());
+  const { width, height, markerSize, keys, initialOffset } = createKeyboardGeometry({
+    startMidi: getStartMidi(notes, PIANO),
+    viewportWidth,
+    isScrollable: onPressNote !== undefined,
+    isCompact,
+    expandedHeight,
+  });
+  const activeKey = keys.find(({ midi }) => midi === activeMidi);
+
+  function renderKey(key: KeyFrame): ReactElement {
+    const { midi, isBlack, ...frame } = key;
+    const pitchClass = toPitchClass(midi);
+    const note = notes.find((candidate) => candidate.pitchClass === pitchClass);
+    const style = [styles.key, isBlack ? styles.blackKey : styles.whiteKey, frame];
+    const marker = note && (
+      <NoteMarker
+        note={note}
+        label={formatLabel(note, labelMode)}
+        size={markerSize}
+        emphasis={getMarkerEmphasis(note, key === activeKey, highlightedPitchClasses)}
+        hasOutline={isBlack !== isDark}
+      />
+    );
+    if (!onPressNote) {
+      return (
+        <View key={midi} style={style}>
+          {marker}
+        </View>
+      );
+    }
+
+    const spokenNote = note
+      ? speakScaleNote(note)
+      : t("diagram.outsideScale", { note: speakNote(spellRootName(pitchClass, "sharp")) });
+    const slop = Math.max(0, (sizes.touchTarget - frame.width) / 2);
+    return (
+      <Pressable
+        key={midi}
+        role="button"
+        aria-label={t("diagram.key", { note: spokenNote, octave: getOctave(midi) })}
+        aria-busy={key === activeKey}
+        hitSlop={{ left: slop, right: slop }}
+        onPress={() => onPressNote(midi)}
+        style={({ pressed }) => [style, pressed && styles.pressedKey]}
+      >
+        {marker}
+      </Pressable>
+    );
+  }
+
+  return (
+    <DiagramViewport
+      aria-label={t("diagram.label", {
+        instrument: t("names.piano"),
+        notes: speakScaleNotes(notes),
+      })}
+      isInteractive={onPressNote !== undefined}
+      width={viewportWidth}
+      onWidthChange={setViewportWidth}
+      contentSize={{ width, height }}
+      initialOffset={initialOffset}
+      focusX={activeKey ? activeKey.left + activeKey.width / 2 : null}
+    >
+      {keys.map(renderKey)}
+    </DiagramViewport>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  key: {
+    position: "absolute",
+    top: 0,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    borderBottomLeftRadius: 7,
+    borderBottomRightRadius: 7,
+  },
+  whiteKey: {
+    paddingBottom: spacing.md,
+    borderWidth: 0.5,
+    borderColor: colors.keyBorder,
+    backgroundColor: colors.whiteKey,
+  },
+  blackKey: { zIndex: 1, paddingBottom: spacing.sm, backgroundColor: colors.blackKey },
+  pressedKey: { backgroundColor: colors.keyBorder },
+}));
