@@ -13,8 +13,8 @@ import {
 import { getBassInterval, getRootInterval } from "./spelling";
 
 export type NumberingSystem = "roman" | "nashville";
-/** `degree` is 1 to 7. `alteration` is -1, 0 or 1 semitones from that degree of the key's scale. */
-export type ChordDegree = { degree: number; alteration: number };
+/** `alteration` counts semitones from that degree of the key's scale. */
+export type ChordDegree = { degree: 1 | 2 | 3 | 4 | 5 | 6 | 7; alteration: -1 | 0 | 1 };
 
 const ROMAN_NUMERALS = ["I", "II", "III", "IV", "V", "VI", "VII"];
 const ROMAN_LABEL_PATTERN = /^([♭♯]?)([IV]+|[iv]+)(.*)$/;
@@ -36,7 +36,7 @@ function hasMinorThird(quality: ChordQuality): boolean {
 export function getChordDegree(chord: Chord, key: Key): ChordDegree {
   const { step } = Interval.get(getRootInterval(chord, key));
   const alteration = toPitchClass(chord.root - getDegreePitchClass(step, key) + 1) - 1;
-  return { degree: step + 1, alteration };
+  return { degree: step + 1, alteration } as ChordDegree;
 }
 
 function buildRomanLabel(chord: Chord, key: Key): string {

@@ -1,0 +1,60 @@
+import { getSectionBars, getSongKey, type Section, type Song } from "@/lib/song";
+import { toWrittenKey } from "@/lib/theory";
+
+import { type BarContext, renderBar } from "./bars";
+import { renderChordShapes } from "./chordShapes";
+import { type Markup, markup } from "./markup";
+import { BARS_PER_ROW, getSheetMetrics } from "./metrics";
+import { renderStyles } from "./styles";
+import type { LeadSheetOptions } from "./types";
+
+function renderSection(section: Section, firstBarNumber: number, context: BarContext): Markup {
+  const bars = getSectionBars(section).map((bar) => renderBar(bar, context));
+  const rows: Markup[] = [];
+  for (let barIndex = 0; barIndex < bars.length; barIndex += BARS_PER_ROW) {
+    rows.push(markup`
+      <div class="row">
+        <div class="bar-number">${firstBarNumber + barIndex}</div>
+        ${bars.slice(barIndex, barIndex + BARS_PER_ROW)}
+      </div>`);
+  }
+  const lyrics = section.lyrics.trim();
+  return markup`
+    <section>
+      <div class="chart"><h2>${section.name}</h2>${rows}</div>
+      ${lyrics && markup`<p class="lyrics" dir="auto">${lyrics}</p>`}
+    </section>`;
+}
+
+/** A self-contained HTML document to print. A page break never falls inside a section's bars. */
+export function renderLeadSheetHtml(song: Song, options: LeadSheetOptions): string {
+  const context: BarContext = {
+    options,
+    metrics: getSheetMetrics(song, options.paperSize, options.numbering !== null),
+    writtenKey: toWrittenKey(getSongKey(song), options.transposition),
+    timeSignature: song.timeSignature,
+  };
+  const sections: Markup[] = [];
+  let barNumber = 1;
+  for (const section of song.sections) {
+    sections.push(renderSection(section, barNumber, context));
+    barNumber += section.barCount;
+  }
+  const details = options.details.map(
+    ({ label, value }) => markup`<p><span>${label}</span> <b>${value}</b></p>`,
+  );
+
+  return markup`<!DOCTYPE html>
+    <html>
+      <head>
+        <meta charset="utf-8">
+        <title>${song.title}</title>
+        ${renderStyles(options, context.metrics)}
+      </head>
+      <body>
+        <header><h1>${song.title}</h1><div class="details">${details}</div></header>
+        ${sections}
+        ${options.chordShapes && renderChordShapes(song, options.chordShapes, options.noteNames)}
+      </body>
+    </html>`.source;
+}

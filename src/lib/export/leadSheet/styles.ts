@@ -1,0 +1,69 @@
+import { type Markup, markup } from "./markup";
+import {
+  BAR_NUMBER_WIDTH,
+  BARS_PER_ROW,
+  CHORD_PADDING,
+  HEADER_HEIGHT,
+  ROW_GAP,
+  SECTION_HEADING_HEIGHT,
+  type SheetMetrics,
+} from "./metrics";
+import { PAGE_MARGIN, PAPER_DIMENSIONS } from "./paper";
+import type { LeadSheetOptions } from "./types";
+
+/** The size of a chord's quality and slash bass, relative to its root. */
+export const SUFFIX_SCALE = 0.72;
+
+/** Ink on paper, whatever the app's theme. It uses no backgrounds, which WebKit does not print. */
+export function renderStyles(
+  { fonts, paperSize }: LeadSheetOptions,
+  metrics: SheetMetrics,
+): Markup {
+  const { width, height } = PAPER_DIMENSIONS[paperSize];
+  return markup`<style>
+@font-face { font-family: Sheet; font-weight: 400; src: url(data:font/ttf;base64,${fonts.regular}); }
+@font-face { font-family: Sheet; font-weight: 700; src: url(data:font/ttf;base64,${fonts.bold}); }
+@page {
+  size: ${width}pt ${height}pt;
+  margin: ${PAGE_MARGIN}pt;
+  @bottom-right { content: counter(page); font: 8pt Sheet; }
+}
+@page :first { @bottom-right { content: none; } }
+@media screen { html { max-width: ${width}pt; margin: auto; padding: ${PAGE_MARGIN}pt; } }
+
+* { box-sizing: border-box; margin: 0; }
+html { --ink: #000; --secondary: #57534e; --rule: #b8b3ae; -webkit-text-size-adjust: none; }
+body { padding-left: ${BAR_NUMBER_WIDTH}pt; color: var(--ink); font: 11pt/1.4 Sheet, sans-serif; overflow-wrap: anywhere; }
+
+header { min-height: ${HEADER_HEIGHT}pt; padding-bottom: 7pt; border-bottom: 1.5pt solid; }
+h1 { font-size: ${metrics.titleSize}pt; line-height: 1.2; letter-spacing: -0.02em; }
+.details { display: flex; flex-wrap: wrap; column-gap: 14pt; margin-top: 4pt; font-size: 10.5pt; }
+.details span { color: var(--secondary); }
+
+h2 { height: ${SECTION_HEADING_HEIGHT}pt; padding-top: 9pt; font-size: 11pt; line-height: 15pt; }
+.chart, .shape { break-inside: avoid; }
+.row { position: relative; display: flex; padding-top: ${ROW_GAP}pt; }
+.bar-number { position: absolute; right: 100%; padding-right: 3pt; color: var(--secondary); font-size: 6.5pt; white-space: nowrap; }
+.bar { display: flex; width: ${100 / BARS_PER_ROW}%; height: ${metrics.rowHeight}pt; border: 0.75pt solid var(--rule); border-left: none; border-right-color: var(--ink); }
+.bar-number + .bar { border-left: 0.75pt solid var(--ink); }
+.row:last-child .bar:last-child { border-right: 2.25pt double var(--ink); }
+section:last-of-type .row:last-child .bar:last-child { border-right-style: solid; }
+
+.chord { position: relative; display: flex; flex: 1 1 0; flex-direction: column; justify-content: center; line-height: 1.1; white-space: nowrap; }
+.symbol, .numeral { padding-left: ${CHORD_PADDING}pt; }
+.symbol { font-weight: 700; }
+.symbol small { font-size: ${SUFFIX_SCALE}em; }
+.numeral, .no-chord { color: var(--secondary); }
+.no-chord { padding-left: ${CHORD_PADDING}pt; font-size: ${metrics.chordSize * SUFFIX_SCALE}pt; }
+.pulses { position: absolute; right: 0; bottom: 0; left: ${CHORD_PADDING + 1}pt; display: flex; }
+.pulses i { flex: 1; height: ${metrics.rowHeight / 10}pt; border-left: 0.75pt solid var(--secondary); }
+
+.lyrics { padding-top: 7pt; white-space: pre-wrap; }
+
+.shapes h2 { break-after: avoid; }
+.shape { display: inline-block; width: 16.6%; padding-top: 7pt; text-align: center; vertical-align: top; }
+.shape p { color: var(--secondary); font-size: 8pt; }
+.shape svg { display: block; height: 63pt; max-width: 100%; margin: 2pt auto 0; }
+.shape text { font-size: 8.5px; font-weight: 700; text-anchor: middle; }
+</style>`;
+}
