@@ -1,10 +1,12 @@
 export { getStepSeconds, renderClip, renderSequence } from "./clips";
 export { getCueAt, mapTrackSeconds, type Cue } from "./cues";
+export { findSoundingEvent, findUpcomingEvent } from "./eventLookup";
 export { decodeSampleBank, type SampleBank } from "./sampleBank";
 export { createSongRenderer, type SongRenderer } from "./songRenderer";
 export {
   findBarIndex,
   getBarSeconds,
+  getPracticePulseSeconds,
   isSamePlan,
   listLoopSections,
   planCountIn,

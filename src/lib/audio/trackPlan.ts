@@ -36,6 +36,10 @@ export function getBarSeconds(plan: Pick<TrackPlan, "timeSignature" | "pulseSeco
   return getPulseCount(plan.timeSignature) * plan.pulseSeconds;
 }
 
+export function getPracticePulseSeconds(song: Song, speedPercent: number): number {
+  return getPulseSeconds(song.timeSignature, song.tempo) * (100 / speedPercent);
+}
+
 /** The sections that playback covers. */
 export function listLoopSections(song: Song, loopSectionId: string | null): Song["sections"] {
   const loopSection = song.sections.find(({ id }) => id === loopSectionId);
@@ -64,7 +68,7 @@ function repeatBars(bars: TrackBar[], minBarCount: number): TrackBar[] {
 
 export function planLoop(song: Song, options: PlanOptions): TrackPlan {
   const { timeSignature } = song;
-  const pulseSeconds = getPulseSeconds(timeSignature, song.tempo) * (100 / options.speedPercent);
+  const pulseSeconds = getPracticePulseSeconds(song, options.speedPercent);
   const minBarCount = MIN_LOOP_SECONDS / getBarSeconds({ timeSignature, pulseSeconds });
   return {
     bars: repeatBars(listLoopBars(song, options.loopSectionId), minBarCount),

@@ -40,6 +40,7 @@ const preferencesSchema = z.object({
 const STOPPED: Transport = {
   status: "stopped",
   songId: null,
+  startPosition: null,
   position: null,
   chordTiming: null,
   countInNumber: null,
@@ -115,7 +116,7 @@ export function createPlaybackStore(dependencies: PlaybackDependencies): StoreAp
       playing.session.playLoop(planLoop(playing.song, playing.isPreview ? PREVIEW_OPTIONS : get()));
     }
 
-    function startSong(song: Song, isPreview: boolean, startPosition?: BarPosition): void {
+    function startSong(song: Song, isPreview: boolean, startPosition: BarPosition | null): void {
       trackPlayer.stop();
       const session = createSongSession({
         trackPlayer,
@@ -125,7 +126,7 @@ export function createPlaybackStore(dependencies: PlaybackDependencies): StoreAp
         onCue: showCue,
       });
       playing = { song, session, isPreview };
-      set({ ...STOPPED, status: "preparing", songId: song.id });
+      set({ ...STOPPED, status: "preparing", songId: song.id, startPosition });
       refreshLoop();
       if (playing) void showMutedHintOnce();
     }
@@ -163,10 +164,10 @@ export function createPlaybackStore(dependencies: PlaybackDependencies): StoreAp
       playSong(song, from) {
         // Starting outside the looped section moves the loop there.
         if (from && get().loopSectionId !== null) set({ loopSectionId: from.sectionId });
-        startSong(song, false, from);
+        startSong(song, false, from ?? null);
       },
 
-      previewSong: (song) => startSong(song, true),
+      previewSong: (song) => startSong(song, true, null),
 
       updateSong(song) {
         // Section ids are reused, so a removed section must not stay selected.
@@ -208,6 +209,8 @@ export function createPlaybackStore(dependencies: PlaybackDependencies): StoreAp
       },
 
       playNote: (midi, instrument) => void playClip([midi], instrument),
+
+      playNotes: (notes, instrument) => void playClip(notes, instrument),
 
       playSequence(steps, instrument) {
         stopTrack();

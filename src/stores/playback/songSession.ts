@@ -21,7 +21,7 @@ export type SongSession = {
 type SongSessionOptions = {
   trackPlayer: TrackPlayer;
   sampleLoader: SampleLoader;
-  startPosition: BarPosition | undefined;
+  startPosition: BarPosition | null;
   hasCountIn: boolean;
   /** Called when the cue changes, with the time that has already passed in it. */
   onCue: (cue: Cue, elapsedSeconds: number) => void;

@@ -18,6 +18,8 @@ export type Transport = {
   /** The status of song playback. Taps and sequences leave it at "stopped". */
   status: "stopped" | "preparing" | "playing";
   songId: string | null;
+  /** The bar that `playSong` was asked to start from. */
+  startPosition: BarPosition | null;
   /** Keeps its identity until the chord or bar changes. Null during the count-in. */
   position: ChordPosition | null;
   /** When the sounding chord started, on the `Clock`, and how long it lasts. */
@@ -43,6 +45,8 @@ type PlaybackActions = {
   stop(): void;
   playChord(chord: Chord, voicing?: Voicing): void;
   playNote(midi: number, instrument: Instrument): void;
+  /** Strikes MIDI notes together, without stopping a playing song. */
+  playNotes(notes: readonly number[], instrument: Instrument): void;
   /** Plays evenly spaced steps once, each a list of MIDI notes. Stops a playing song. */
   playSequence(steps: readonly (readonly number[])[], instrument: Instrument): void;
   setPracticeOptions(patch: Partial<PracticeOptions>): void;
