@@ -22,7 +22,7 @@ export function ChordShapeRow({ chord, song }: { chord: Chord; song: Song }): Re
   const { t } = useTranslation("instruments");
   const styles = useStyles();
   const tuning = useTuning();
-  const playSequence = usePlaybackStore((state) => state.playSequence);
+  const playNotes = usePlaybackStore((state) => state.playNotes);
   const { formatSoundingChord, formatShapeChord, speakShape } = useShapeLabels(song);
   const { capoFret } = song;
   const shapes = useMemo(() => findChordShapes(chord, tuning, capoFret), [chord, tuning, capoFret]);
@@ -52,9 +52,7 @@ export function ChordShapeRow({ chord, song }: { chord: Chord; song: Song }): Re
             <Touchable
               key={shape.frets.join()}
               aria-label={speakShape(chord, shape)}
-              onPress={() =>
-                playSequence([getShapeNotes(shape, tuning, capoFret)], tuning.instrument)
-              }
+              onPress={() => playNotes(getShapeNotes(shape, tuning, capoFret), tuning.instrument)}
               style={styles.tile}
             >
               <ChordShapeDiagram shape={shape} height={DIAGRAM_HEIGHT} />

@@ -43,23 +43,40 @@ export function PianoKeyboard({
   const activeKey = keys.find(({ midi }) => midi === activeMidi);
 
   function renderKey(key: KeyFrame): ReactElement {
-    const { midi, isBlack, ...frame } = key;
+    const { midi, isBlack } = key;
     const pitchClass = toPitchClass(midi);
     const note = notes.find((candidate) => candidate.pitchClass === pitchClass);
-    const style = [styles.key, isBlack ? styles.blackKey : styles.whiteKey, frame];
-    const marker = note && (
-      <NoteMarker
-        note={note}
-        label={formatLabel(note, labelMode)}
-        size={markerSize}
-        emphasis={getMarkerEmphasis(note, key === activeKey, highlightedPitchClasses)}
-        hasOutline={isBlack !== isDark}
-      />
+    // A black key's touch target is wider than the key.
+    const targetWidth = Math.max(key.width, sizes.touchTarget);
+    const targetStyle = [
+      styles.target,
+      isBlack && styles.blackTarget,
+      { left: key.left + (key.width - targetWidth) / 2, width: targetWidth, height: key.height },
+    ];
+    const renderFace = (isPressed: boolean): ReactElement => (
+      <View
+        style={[
+          styles.key,
+          isBlack ? styles.blackKey : styles.whiteKey,
+          isPressed && styles.pressedKey,
+          { width: key.width },
+        ]}
+      >
+        {note && (
+          <NoteMarker
+            note={note}
+            label={formatLabel(note, labelMode)}
+            size={markerSize}
+            emphasis={getMarkerEmphasis(note, key === activeKey, highlightedPitchClasses)}
+            hasOutline={isBlack !== isDark}
+          />
+        )}
+      </View>
     );
     if (!onPressNote) {
       return (
-        <View key={midi} style={style}>
-          {marker}
+        <View key={midi} style={targetStyle}>
+          {renderFace(false)}
         </View>
       );
     }
@@ -67,18 +84,16 @@ export function PianoKeyboard({
     const spokenNote = note
       ? speakScaleNote(note)
       : t("diagram.outsideScale", { note: speakNote(spellRootName(pitchClass, "sharp")) });
-    const slop = Math.max(0, (sizes.touchTarget - frame.width) / 2);
     return (
       <Pressable
         key={midi}
         role="button"
         aria-label={t("diagram.key", { note: spokenNote, octave: getOctave(midi) })}
         aria-busy={key === activeKey}
-        hitSlop={{ left: slop, right: slop }}
         onPress={() => onPressNote(midi)}
-        style={({ pressed }) => [style, pressed && styles.pressedKey]}
+        style={targetStyle}
       >
-        {marker}
+        {({ pressed }) => renderFace(pressed)}
       </Pressable>
     );
   }
@@ -102,9 +117,10 @@ export function PianoKeyboard({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  target: { position: "absolute", top: 0, alignItems: "center" },
+  blackTarget: { zIndex: 1 },
   key: {
-    position: "absolute",
-    top: 0,
+    flex: 1,
     alignItems: "center",
     justifyContent: "flex-end",
     borderBottomLeftRadius: 7,
@@ -116,6 +132,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.keyBorder,
     backgroundColor: colors.whiteKey,
   },
-  blackKey: { zIndex: 1, paddingBottom: spacing.sm, backgroundColor: colors.blackKey },
+  blackKey: { paddingBottom: spacing.sm, backgroundColor: colors.blackKey },
   pressedKey: { backgroundColor: colors.keyBorder },
 }));
