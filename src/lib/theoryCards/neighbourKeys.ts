@@ -1,4 +1,13 @@
-import { createKey, getKeySignature, type Key, MODE_SEMITONES, type Mode } from "@/lib/theory";
+import {
+  createKey,
+  getDegreePitchClass,
+  type NoteName,
+  spellPitchClass,
+  getKeySignature,
+  type Key,
+  MODE_SEMITONES,
+  type Mode,
+} from "@/lib/theory";
 
 import { getTonicMidi } from "./intervals";
 
@@ -16,6 +25,8 @@ export type NeighbourKey = {
   key: Key;
   /** The degree index, in the original key, of the one note that the two scales do not share. */
   changedDegreeIndex: number;
+  /** That note, as the original key spells it. */
+  changedNote: NoteName;
   /** The degree index, in the neighbour, of the original key's tonic. */
   tonicDegreeIndex: number;
 };
@@ -24,9 +35,11 @@ export type NeighbourKey = {
 export function getNeighbourKey(key: Key, direction: FifthDirection): NeighbourKey {
   const step = direction === "up" ? 1 : -1;
   const spelling = getKeySignature(key) + step < 0 ? "flat" : "sharp";
+  const changedDegreeIndex = CHANGED_DEGREE_INDEXES[key.mode][direction];
   return {
     key: createKey(key.root + step * FIFTH_SEMITONES, key.mode, spelling),
-    changedDegreeIndex: CHANGED_DEGREE_INDEXES[key.mode][direction],
+    changedDegreeIndex,
+    changedNote: spellPitchClass(getDegreePitchClass(changedDegreeIndex, key), key),
     tonicDegreeIndex: direction === "up" ? 3 : 4,
   };
 }

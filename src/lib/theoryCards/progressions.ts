@@ -25,12 +25,17 @@ const PROGRESSION_NUMERALS: Record<Mode, Record<ProgressionId, string[]>> = {
   },
 };
 
-export function getProgressionChords(id: ProgressionId, key: Key): Chord[] {
-  return PROGRESSION_NUMERALS[key.mode][id].map((numeral) => {
+/** Reads Roman labels that are written in the source, so an invalid one is an error. */
+export function parseNumerals(numerals: readonly string[], key: Key): Chord[] {
+  return numerals.map((numeral) => {
     const chord = parseNumeral(numeral, key);
-    if (chord === null) throw new Error(`Progression "${id}" has an invalid numeral "${numeral}"`);
+    if (chord === null) throw new RangeError(`numeral "${numeral}" is not a Roman label`);
     return chord;
   });
+}
+
+export function getProgressionChords(id: ProgressionId, key: Key): Chord[] {
+  return parseNumerals(PROGRESSION_NUMERALS[key.mode][id], key);
 }
 
 /** Voices each chord in the inversion nearest to the one before it. */
@@ -38,4 +43,15 @@ export function voiceProgression(chords: readonly Chord[]): Voicing[] {
   const voicings: Voicing[] = [];
   for (const chord of chords) voicings.push(voiceChord(chord, voicings.at(-1) ?? null));
   return voicings;
+}
+
+/** The chord at `index`, which wraps past the end, as the progression voices it. */
+export function getProgressionStep(
+  chords: readonly Chord[],
+  index: number,
+): { chord: Chord; voicing: Voicing } {
+  const chord = chords[index % chords.length];
+  const voicing = voiceProgression(chords)[index % chords.length];
+  if (!chord || !voicing) throw new RangeError(`index ${index} is not in ${chords.length} chords`);
+  return { chord, voicing };
 }
