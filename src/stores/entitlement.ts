@@ -49,7 +49,7 @@ export type EntitlementState = Access & {
   /** Never rejects: when billing is unreachable the cache stays in force. */
   refresh(): Promise<void>;
   /** Never rejects. While a purchase is pending, a further call joins it instead of starting one. */
-  purchase(purchase: Purchase): Promise<PurchaseResult>;
+  requestPurchase(purchase: Purchase): Promise<PurchaseResult>;
   /** Calls `run` now if `action` is allowed; otherwise keeps it in `blockedRequest`. */
   requestAction(action: GatedAction, run: () => void): void;
   setBlockedRequest(request: BlockedRequest | null): void;
@@ -149,7 +149,7 @@ export function createEntitlementStore({
         if (entitlement !== null && requestId === latestRequestId) cacheEntitlement(entitlement);
       },
 
-      purchase(purchase) {
+      requestPurchase(purchase) {
         if (purchaseInFlight !== null) return purchaseInFlight;
         set({ pendingPurchase: purchase });
         purchaseInFlight = runPurchase(purchase).finally(() => {
