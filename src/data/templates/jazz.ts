@@ -60,7 +60,7 @@ export const JAZZ_TEMPLATES: Template[] = [
     playbackPattern: "sustained",
     sections: [
       { name: "a", degrees: "Imaj9 | Imaj9 | II9 | II9 | ii9 | ♭II9 | Imaj9 | I6/9" },
-      { name: "b", degrees: "IVmaj7 | iv6 | iii7 | ♭iii°7 | ii9 | V13 | Imaj9 | ♭II9" },
+      { name: "b", degrees: "IVmaj7 | iv6 | iii7 | VI7♭9 | ii9 | V13 | Imaj9 | ♭II9" },
     ],
   },
   {

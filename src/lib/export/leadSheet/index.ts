@@ -1,22 +1,20 @@
 import { getSectionBars, getSongKey, type Section, type Song } from "@/lib/song";
 import { toWrittenKey } from "@/lib/theory";
 
-import { type BarContext, renderBar } from "./bars";
 import { renderChordShapes } from "./chordShapes";
 import { type Markup, markup } from "./markup";
 import { BARS_PER_ROW, getSheetMetrics } from "./metrics";
+import { renderRow, type RowContext } from "./rows";
 import { renderStyles } from "./styles";
 import type { LeadSheetOptions } from "./types";
 
-function renderSection(section: Section, firstBarNumber: number, context: BarContext): Markup {
-  const bars = getSectionBars(section).map((bar) => renderBar(bar, context));
+function renderSection(section: Section, firstBarNumber: number, context: RowContext): Markup {
+  const bars = getSectionBars(section);
   const rows: Markup[] = [];
   for (let barIndex = 0; barIndex < bars.length; barIndex += BARS_PER_ROW) {
-    rows.push(markup`
-      <div class="row">
-        <div class="bar-number">${firstBarNumber + barIndex}</div>
-        ${bars.slice(barIndex, barIndex + BARS_PER_ROW)}
-      </div>`);
+    rows.push(
+      renderRow(bars.slice(barIndex, barIndex + BARS_PER_ROW), firstBarNumber + barIndex, context),
+    );
   }
   const lyrics = section.lyrics.trim();
   return markup`
@@ -28,7 +26,7 @@ function renderSection(section: Section, firstBarNumber: number, context: BarCon
 
 /** A self-contained HTML document to print. A page break never falls inside a section's bars. */
 export function renderLeadSheetHtml(song: Song, options: LeadSheetOptions): string {
-  const context: BarContext = {
+  const context: RowContext = {
     options,
     metrics: getSheetMetrics(song, options.paperSize, options.numbering !== null),
     writtenKey: toWrittenKey(getSongKey(song), options.transposition),

@@ -1,4 +1,4 @@
-import type { Song } from "@/lib/song";
+import type { Section, Song } from "@/lib/song";
 import { estimateTextWidth } from "@/themes/typography";
 
 import { PAGE_MARGIN, PAPER_DIMENSIONS, type PaperSize } from "./paper";
@@ -8,39 +8,53 @@ import { PAGE_MARGIN, PAPER_DIMENSIONS, type PaperSize } from "./paper";
 export const BARS_PER_ROW = 4;
 export const BAR_NUMBER_WIDTH = 16;
 export const HEADER_HEIGHT = 60;
-export const SECTION_HEADING_HEIGHT = 25;
+export const SECTION_HEADING_HEIGHT = 23;
 export const ROW_GAP = 3;
-export const CHORD_PADDING = 4;
+export const CHORD_PADDING = 3;
+export const LYRICS_GAP = 7;
+export const LYRICS_LINE_HEIGHT = 15;
+/** The size of a chord's quality and slash bass, relative to its root. */
+export const SUFFIX_SCALE = 0.75;
+/** WebKit prints a CSS pixel as 0.8 points and Chromium as 0.75, so less fits on a page on iOS. */
+export const WEBKIT_PRINT_SCALE = 0.8 / 0.75;
 
-const MIN_ROW_HEIGHT = 27;
+const MIN_ROW_HEIGHT = 26;
 const MAX_ROW_HEIGHT = 48;
 /** For a song that needs several pages at any row height. */
 const MULTI_PAGE_ROW_HEIGHT = 38;
 const MAX_TITLE_SIZE = 26;
-const MIN_TITLE_SIZE = 11;
-/** WebKit prints a CSS pixel as 0.8 points and Chromium as 0.75, so less fits on a page on iOS. */
-export const WEBKIT_PRINT_SCALE = 0.8 / 0.75;
+/** Two lines at this size are as tall as one at the maximum. */
+const MIN_TITLE_SIZE = 13;
+const MIN_NUMERAL_SIZE = 7.5;
 
 export type SheetMetrics = {
   titleSize: number;
-  barWidth: number;
+  rowWidth: number;
   rowHeight: number;
   chordSize: number;
-  numeralSize: number;
+  /** The size of a numeral, relative to `chordSize`. */
+  numeralScale: number;
 };
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
+/** The height of a section without its rows. Wrapped lines of lyrics are not counted. */
+function measureSectionText({ lyrics }: Section): number {
+  if (lyrics.trim() === "") return SECTION_HEADING_HEIGHT;
+  return (
+    SECTION_HEADING_HEIGHT + LYRICS_GAP + lyrics.trim().split("\n").length * LYRICS_LINE_HEIGHT
+  );
 }
 
-/** The tallest rows that keep the chart on one page. */
+/** The tallest rows that keep the chords and lyrics on one page. */
 function fitRowHeight({ sections }: Song, contentHeight: number): number {
   const rowCount = sections.reduce(
     (sum, { barCount }) => sum + Math.ceil(barCount / BARS_PER_ROW),
     0,
   );
-  const availableHeight = contentHeight - HEADER_HEIGHT - sections.length * SECTION_HEADING_HEIGHT;
-  const rowHeight = Math.floor(availableHeight / rowCount) - ROW_GAP;
+  const textHeight = sections.reduce(
+    (sum, section) => sum + measureSectionText(section),
+    HEADER_HEIGHT,
+  );
+  const rowHeight = Math.floor((contentHeight - textHeight) / rowCount) - ROW_GAP;
   if (rowHeight < MIN_ROW_HEIGHT) return MULTI_PAGE_ROW_HEIGHT;
   return Math.min(rowHeight, MAX_ROW_HEIGHT);
 }
@@ -51,17 +65,15 @@ export function getSheetMetrics(
   hasNumerals: boolean,
 ): SheetMetrics {
   const { width, height } = PAPER_DIMENSIONS[paperSize];
-  const contentWidth = (width - 2 * PAGE_MARGIN) / WEBKIT_PRINT_SCALE - BAR_NUMBER_WIDTH;
+  const rowWidth = (width - 2 * PAGE_MARGIN) / WEBKIT_PRINT_SCALE - BAR_NUMBER_WIDTH;
   const rowHeight = fitRowHeight(song, (height - 2 * PAGE_MARGIN) / WEBKIT_PRINT_SCALE);
+  const chordSize = Math.round(rowHeight * (hasNumerals ? 0.45 : 0.52));
+  const singleLineTitleSize = Math.floor(rowWidth / estimateTextWidth(song.title));
   return {
-    titleSize: clamp(
-      Math.floor(contentWidth / estimateTextWidth(song.title)),
-      MIN_TITLE_SIZE,
-      MAX_TITLE_SIZE,
-    ),
-    barWidth: contentWidth / BARS_PER_ROW,
+    titleSize: Math.min(MAX_TITLE_SIZE, Math.max(MIN_TITLE_SIZE, singleLineTitleSize)),
+    rowWidth,
     rowHeight,
-    chordSize: Math.round(rowHeight * (hasNumerals ? 0.46 : 0.52)),
-    numeralSize: clamp(Math.round(rowHeight * 0.22), 7, 10),
+    chordSize,
+    numeralScale: Math.max(0.55, MIN_NUMERAL_SIZE / chordSize),
   };
 }
