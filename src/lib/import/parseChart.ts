@@ -16,7 +16,7 @@ import type { Chart, ChartError, ChartNotice, ChartOptions, NumberedItem, Token 
 
 export const MAX_CHART_BYTES = 100_000;
 
-function isTooLong(text: string): boolean {
+export function isChartTooLong(text: string): boolean {
   return text.length > MAX_CHART_BYTES || new TextEncoder().encode(text).length > MAX_CHART_BYTES;
 }
 
@@ -65,7 +65,7 @@ export function parseChart(
   noteNames: NoteNameSystem,
   options: ChartOptions = {},
 ): Chart {
-  if (isTooLong(text)) return createFailedChart("textTooLong");
+  if (isChartTooLong(text)) return createFailedChart("textTooLong");
   const {
     defaultSectionName = "A",
     maxSectionCount = SONG_LIMITS.maxSections,
@@ -119,7 +119,11 @@ export function parseChart(
   const sections = passages?.flatMap((passage) =>
     splitPassage(passage, defaultSectionName, notices),
   );
-  if (!sections || sections.length > maxSectionCount) return createFailedChart("tooManySections");
+  if (!sections || sections.length > maxSectionCount) {
+    // Leaving the references out can bring the chart under the limit.
+    const references = notices.filter(({ code }) => code === "sectionReference");
+    return { ...createFailedChart("tooManySections"), notices: references };
+  }
 
   return {
     title: fields.title,

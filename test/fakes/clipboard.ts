@@ -1,0 +1,5 @@
+import type { ClipboardService } from "@/services/clipboard";
+
+export function createFakeClipboard(text = ""): ClipboardService {
+  return { readText: async () => text };
+}
