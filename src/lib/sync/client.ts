@@ -19,6 +19,10 @@ export class SyncError extends Error {
   }
 }
 
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof SyncError && error.code === "unauthorized";
+}
+
 export type Session = { token: string; accountId: string };
 
 /** Aborting `signal` cancels the request, which then rejects. */

@@ -1,4 +1,5 @@
 export {
+  isUnauthorized,
   type PullPosition,
   type PullResult,
   type PushResult,

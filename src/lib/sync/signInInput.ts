@@ -18,6 +18,7 @@ function normalizeText(text: string): string {
 export function parseEmail(text: string): string | null {
   const normalizedText = normalizeText(text).toLowerCase();
   const address = (/<([^<>]*)>/.exec(normalizedText)?.[1] ?? normalizedText)
+    .replace(/’/g, "'")
     .replace(/^[\s"“]*(mailto:)?/, "")
     .replace(/[\s"”.,;]+$/, "");
   return address.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(address) ? address : null;

@@ -18,6 +18,7 @@ export class SyncScheduler {
   private streamController: AbortController | null = null;
   private roundTimer: Timer | undefined;
   private streamTimer: Timer | undefined;
+  private isForeground = false;
   private isRoundRunning = false;
   private isRoundRequested = false;
   private isStreamOpen = false;
@@ -37,6 +38,7 @@ export class SyncScheduler {
 
   /** Syncs in both cases: on leaving the foreground, the last edits may still be unsent. */
   setForeground(isForeground: boolean): void {
+    this.isForeground = isForeground;
     this.closeStream();
     if (isForeground) void this.openStream();
     this.syncNow();
@@ -66,7 +68,8 @@ export class SyncScheduler {
       const isComplete = await this.dependencies.runRound(this.controller.signal);
       this.roundFailureCount = 0;
       const isUpToDate = isComplete && !this.isRoundRequested;
-      this.scheduleRound(isUpToDate ? this.getPollInterval() : DEBOUNCE_MS);
+      if (!isUpToDate) this.scheduleRound(DEBOUNCE_MS);
+      else if (this.isForeground) this.scheduleRound(this.getPollInterval());
     } catch {
       this.roundFailureCount += 1;
       this.scheduleRound(getBackoffDelay(this.roundFailureCount, Math.random()));

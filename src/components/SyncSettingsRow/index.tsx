@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import CircleUser from "lucide-react-native/icons/circle-user";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, ListSeparator, SwitchRow } from "@/components/ui";
+import { useSyncStore } from "@/hooks/useStores";
+import { useSyncSummary } from "@/hooks/useSyncSummary";
+import { useSyncSwitch } from "@/hooks/useSyncSwitch";
+
+/** For a ListGroup: the sync switch with its status, and below it the account, if there is one. */
+export function SyncSettingsRow(): ReactElement {
+  const { t } = useTranslation("sync");
+  const navigation = useNavigation();
+  const { status, icon, label, detail } = useSyncSummary();
+  const switchProps = useSyncSwitch();
+  const email = useSyncStore((state) => (state.isSignedIn ? state.account?.email : undefined));
+  const rowProps = { title: t("title"), icon, ...switchProps };
+
+  if (switchProps.disabled) return <SwitchRow {...rowProps} subtitle={detail} />;
+
+  function openSyncAccount(): void {
+    navigation.navigate("Home", { screen: "Settings", params: { screen: "SyncAccount" } });
+  }
+
+  const isSessionLost = status === "notSignedIn";
+  return (
+    <>
+      <SwitchRow {...rowProps} {...(isSessionLost ? { subtitle: label } : { value: label })} />
+      {(email !== undefined || isSessionLost) && (
+        <>
+          <ListSeparator />
+          <ListRow
+            title={t("account.row")}
+            subtitle={email}
+            icon={CircleUser}
+            onPress={openSyncAccount}
+          />
+        </>
+      )}
+    </>
+  );
+}

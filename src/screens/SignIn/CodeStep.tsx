@@ -1,0 +1,83 @@
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import Mail from "lucide-react-native/icons/mail";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText, Button, Notice, Screen, showToast } from "@/components/ui";
+import { useServices } from "@/hooks/useStores";
+import { CODE_LENGTH, extractCodeDigits, type Session } from "@/lib/sync";
+import { spacing } from "@/themes";
+
+import { CodeField } from "./CodeField";
+import { StepHeader } from "./StepHeader";
+import { useCodeEntry } from "./useCodeEntry";
+import { useCountdown } from "./useCountdown";
+
+type CodeStepProps = {
+  email: string;
+  onVerified: (session: Session) => void;
+  onBack: () => void;
+};
+
+export function CodeStep({ email, onVerified, onBack }: CodeStepProps): ReactElement {
+  const { t } = useTranslation("sync");
+  const { clipboard } = useServices();
+  const { code, error, request, resendTime, changeCode, submitCode, resendCode } = useCodeEntry(
+    email,
+    onVerified,
+  );
+  const secondsUntilResend = useCountdown(resendTime);
+
+  async function pasteCode(): Promise<void> {
+    const digits = extractCodeDigits(await clipboard.readText());
+    if (digits.length === CODE_LENGTH) changeCode(digits);
+    else showToast(t("errors.clipboardEmpty"));
+  }
+
+  return (
+    <Screen
+      onBack={onBack}
+      footer={
+        <Button label={t("signIn.verify")} isLoading={request === "verify"} onPress={submitCode} />
+      }
+    >
+      <StepHeader icon={Mail} title={t("signIn.codeTitle")}>
+        {t("signIn.codeMessage")} <AppText variant="bodyStrong">{email}</AppText>
+      </StepHeader>
+      <CodeField code={code} isInvalid={error?.isCodeInvalid ?? false} onChangeCode={changeCode} />
+      {error && <Notice tone="error" message={error.message} />}
+      <View style={styles.actions}>
+        <Button
+          label={t("signIn.paste")}
+          icon={ClipboardPaste}
+          variant="secondary"
+          size="small"
+          onPress={pasteCode}
+        />
+        <Button
+          label={
+            secondsUntilResend > 0
+              ? t("signIn.resendCountdown", { count: secondsUntilResend })
+              : t("signIn.resend")
+          }
+          variant="secondary"
+          size="small"
+          disabled={secondsUntilResend > 0}
+          isLoading={request === "resend"}
+          onPress={resendCode}
+          style={styles.resend}
+        />
+      </View>
+      <AppText variant="secondary" isCentered>
+        {t("signIn.codeHint")}
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
+  // Wide enough for each label, so that the row does not shift as the countdown runs.
+  resend: { minWidth: 152 },
+});
