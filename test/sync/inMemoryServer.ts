@@ -43,7 +43,7 @@ function copyAccount(account: Account): Account {
 /** The sync server's behaviour without I/O. e2e/syncContract.spec.ts keeps the two alike. */
 export class InMemoryServer {
   private readonly options: Required<InMemoryServerOptions>;
-  private readonly codes = new Map<string, { code: string; attemptCount: number }>();
+  private readonly codes = new Map<string, { code: string; attemptsLeft: number }>();
   private readonly accountIdsByToken = new Map<string, string>();
   private readonly streams = new Set<Stream>();
   private accounts: Account[] = [];
@@ -54,7 +54,8 @@ export class InMemoryServer {
   }
 
   requestCode(email: string): void {
-    this.codes.set(email, { code: String(randomInt(100_000, 1_000_000)), attemptCount: 0 });
+    const code = String(randomInt(100_000, 1_000_000));
+    this.codes.set(email, { code, attemptsLeft: MAX_CODE_ATTEMPTS });
   }
 
   /** Returns the code that the real server would have mailed. */
@@ -66,11 +67,10 @@ export class InMemoryServer {
 
   verifyCode(email: string, code: string): Session {
     const entry = this.codes.get(email);
-    if (entry) entry.attemptCount += 1;
-    if (entry?.code !== code || entry.attemptCount > MAX_CODE_ATTEMPTS) {
-      throw new SyncError("unauthorized");
-    }
-    this.codes.delete(email);
+    if (!entry || entry.attemptsLeft === 0) throw new SyncError("unauthorized");
+    entry.attemptsLeft -= 1;
+    if (entry.code !== code) throw new SyncError("unauthorized");
+    entry.attemptsLeft = 0;
     return this.createSession(email);
   }
 

@@ -1,0 +1,99 @@
+// Two browser contexts as two devices, through the real server, PostgreSQL and SMTP.
+
+import { randomUUID } from "node:crypto";
+
+import { SERVER_URL_STORAGE_KEY } from "@dev/storageKeys";
+import { type Browser, expect, type Page, test } from "@playwright/test";
+import { createSong } from "@test/songs/createSong";
+
+import type { Song } from "@/lib/song";
+
+import { launchApp, openTab, press } from "./support/app";
+import { enterCode, openSignIn, submitEmail } from "./support/signIn";
+import { SERVER_BUILD_TIMEOUT_MS, startSyncServer, type SyncServer } from "./support/syncServer";
+
+/** The specification's limit for a device that comes back online. */
+const RECONNECT_TIMEOUT_MS = 60_000;
+const TIMED_EDIT_COUNT = 5;
+
+let server: SyncServer;
+
+test.beforeAll(async ({ baseURL }) => {
+  test.setTimeout(SERVER_BUILD_TIMEOUT_MS);
+  server = await startSyncServer(baseURL);
+});
+test.afterAll(() => server.close());
+test.afterEach(({ browser }) => Promise.all(browser.contexts().map((context) => context.close())));
+
+async function launchSignedInDevice(browser: Browser, email: string, songs: Song[]) {
+  const page = await (await browser.newContext()).newPage();
+  await launchApp(page, { songs, storageItems: { [SERVER_URL_STORAGE_KEY]: server.url } });
+  await openSignIn(page);
+  await submitEmail(page, email);
+  await page.getByText("Check your email").waitFor();
+  await enterCode(page, server.getMailedCode(email));
+  await expect(page.getByRole("switch", { name: "Sync" })).toBeChecked();
+  await openTab(page, "Songs");
+  return page;
+}
+
+function findSong(page: Page, title: string) {
+  return page.getByRole("button", { name: new RegExp(`^${title},`) });
+}
+
+async function launchPair(browser: Browser) {
+  const email = `${randomUUID()}@example.com`;
+  const song = createSong("C | Am | F | G", { id: randomUUID(), title: "Original" });
+  const phone = await launchSignedInDevice(browser, email, [song]);
+  const tablet = await launchSignedInDevice(browser, email, []);
+  await findSong(tablet, "Original").waitFor();
+  return { phone, tablet };
+}
+
+async function renameSong(page: Page, title: string, newTitle: string) {
+  await press(page, `More for ${title}`);
+  await press(page, "Rename");
+  await page.getByRole("textbox", { name: "Title" }).fill(newTitle);
+  await page.getByRole("textbox", { name: "Title" }).press("Enter");
+}
+
+test("a device that was offline shows the new title within a minute", async ({ browser }) => {
+  const { phone, tablet } = await launchPair(browser);
+  await tablet.context().setOffline(true);
+  await renameSong(phone, "Original", "Low Tide");
+  await tablet.getByRole("button", { name: "Syncing" }).waitFor({ timeout: RECONNECT_TIMEOUT_MS });
+  await expect(findSong(tablet, "Original")).toBeVisible();
+
+  await tablet.context().setOffline(false);
+
+  await expect(findSong(tablet, "Low Tide")).toBeVisible({ timeout: RECONNECT_TIMEOUT_MS });
+});
+
+test("edits made on both devices at once are both kept", async ({ browser }) => {
+  const { phone, tablet } = await launchPair(browser);
+  await tablet.context().setOffline(true);
+  await renameSong(phone, "Original", "Phone");
+  await renameSong(tablet, "Original", "Tablet");
+
+  await tablet.context().setOffline(false);
+
+  for (const page of [phone, tablet]) {
+    await expect(findSong(page, "(Phone|Tablet)")).toHaveCount(2, {
+      timeout: RECONNECT_TIMEOUT_MS,
+    });
+    await expect(page.getByText("Conflict copy")).toHaveCount(1);
+  }
+});
+
+// scripts/bench/syncLatency.bench.ts reads this test's annotations.
+test("with both online, each edit shows on the other screen", async ({ browser }, testInfo) => {
+  const { phone, tablet } = await launchPair(browser);
+  let title = "Original";
+  for (let take = 1; take <= TIMED_EDIT_COUNT; take += 1) {
+    await renameSong(phone, title, `Take ${take}`);
+    const startTime = performance.now();
+    title = `Take ${take}`;
+    await expect.poll(() => tablet.getByText(title).count(), { intervals: [10] }).toBe(1);
+    testInfo.annotations.push({ type: "latency", description: `${performance.now() - startTime}` });
+  }
+});
