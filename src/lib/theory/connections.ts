@@ -6,6 +6,7 @@ import { getChordIntervals, getTriadQuality } from "./qualities";
 import type { Voicing } from "./voicing";
 
 export type Cadence = "authentic" | "plagal" | "half" | "deceptive";
+type RootMotion = -5 | -4 | -3 | -2 | -1 | 0 | 1 | 2 | 3 | 4 | 5 | 6;
 /** MIDI note numbers. */
 export type VoiceMove = { fromNote: number; toNote: number };
 type VoicedChord = { chord: Chord; voicing: Voicing; barIndex: number; chordIndex: number };
@@ -16,8 +17,8 @@ export type ProgressionStep = VoicedChord & { endsPhrase: boolean };
 export type ChordConnection = {
   from: ProgressionStep;
   to: ProgressionStep;
-  /** The shorter distance between the roots, from -5 to 6 semitones. */
-  rootSemitones: number;
+  /** The shorter distance between the roots. A tritone counts upward. */
+  rootSemitones: RootMotion;
   sharedNotes: PitchClass[];
   /** From the lowest voice to the highest. */
   voiceMoves: VoiceMove[];
@@ -125,7 +126,7 @@ export function listChordConnections(
     return {
       from,
       to,
-      rootSemitones: toPitchClass(to.chord.root - from.chord.root + 5) - 5,
+      rootSemitones: (toPitchClass(to.chord.root - from.chord.root + 5) - 5) as RootMotion,
       sharedNotes: getChordPitchClasses(to.chord).filter((note) => fromNotes.includes(note)),
       voiceMoves: pairVoices(from.voicing.notes, to.voicing.notes),
       cadence: findCadence(from.chord, to, key),

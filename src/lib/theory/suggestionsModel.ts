@@ -21,7 +21,7 @@ const MAX_SONG_CONTEXT_LENGTH = 16;
 const CORPUS_BACKOFF_WEIGHT = 3;
 const SONG_BACKOFF_WEIGHT = 1;
 /** The factor by which a chord that the song already has is more probable than a new one. */
-const REUSE_FACTOR = 2.5;
+const REUSE_FACTOR = 1.75;
 
 const TOKEN_TRIADS = ["maj", "min", "dim", "aug"] as const;
 /** A chord with no third counts as major. */

@@ -1,0 +1,185 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { AppText, type TouchableProps } from "@/components/ui";
+import { useNotation } from "@/hooks/useNotation";
+import {
+  type Chord,
+  type ChordPair,
+  formatAccidental,
+  getDiatonicChords,
+  getKeyAtIndex,
+  getKeyPosition,
+  getKeySignature,
+  isSamePosition,
+  type Key,
+  rotateKeyToIndex,
+  spellTonic,
+  toConcertKey,
+  type Transposition,
+} from "@/lib/theory";
+import { useTheme } from "@/themes";
+
+import { CircleCenter } from "./CircleCenter";
+import { CircleDrawing } from "./CircleDrawing";
+import { CircleItem } from "./CircleItem";
+import { getMiddleRadius, RINGS, SIGNATURE_RADIUS, VIEW_BOX_SIZE } from "./geometry";
+import { useCircleRotation } from "./useCircleRotation";
+import { getScaledFont, WedgeLabel } from "./WedgeLabel";
+import {
+  CIRCLE_INDEXES,
+  type CircleMark,
+  getWrittenPosition,
+  listWedges,
+  type Wedge,
+} from "./wedges";
+
+export type { CircleMark, Wedge } from "./wedges";
+type CircleArrow = ChordPair & { isEmphasized: boolean };
+
+/** Every key and chord that the circle takes or reports is at concert pitch. */
+type KeyCircleProps = {
+  /** The side of the square, in points. */
+  size: number;
+  /** The key at the top. */
+  concertKey: Key;
+  transposition?: Transposition;
+  /** The default is the key's seven triads. */
+  marks?: readonly CircleMark[];
+  /** The chord whose wedge is inverted. The default is the first mark's. */
+  activeChord?: Chord | null;
+  suggestedChords?: readonly Chord[];
+  arrows?: readonly CircleArrow[];
+  /** Makes each wedge a button. Without it the circle is one labelled picture. */
+  getWedgeProps?: (wedge: Wedge) => TouchableProps;
+  onPressCenter?: () => void;
+  /** Enables the rotation gestures. Called for each key that passes the top. */
+  onRotate?: (concertKey: Key) => void;
+};
+
+const SIGNATURE_SIZE = 18;
+
+function formatSignature(key: Key): string {
+  const signature = getKeySignature(key);
+  return signature === 0 ? "♮" : `${Math.abs(signature)}${formatAccidental(Math.sign(signature))}`;
+}
+
+/** The circle of fifths: major keys outside, relative minors inside, and `concertKey` at the top. */
+export function KeyCircle({
+  size,
+  concertKey,
+  transposition = "concert",
+  marks = getDiatonicChords(concertKey, "triad").map((chord) => ({ chord })),
+  activeChord = marks[0]?.chord ?? null,
+  suggestedChords = [],
+  arrows = [],
+  getWedgeProps,
+  onPressCenter,
+  onRotate,
+}: KeyCircleProps): ReactElement {
+  const { t } = useTranslation("circle");
+  const { colors } = useTheme();
+  const notation = useNotation(concertKey, transposition);
+  const { writtenKey } = notation;
+  const scale = size / VIEW_BOX_SIZE;
+  const wedges = listWedges({ notation, transposition, marks, suggestedChords, activeChord });
+  const positionArrows = arrows
+    .map(({ from, to, isEmphasized }) => ({
+      from: getWrittenPosition(from, transposition),
+      to: getWrittenPosition(to, transposition),
+      isEmphasized,
+    }))
+    .filter(({ from, to }) => !isSamePosition(from, to));
+
+  const { rotation, gesture } = useCircleRotation({
+    index: getKeyPosition(writtenKey).index,
+    size,
+    onRotate:
+      onRotate &&
+      ((index) => onRotate(toConcertKey(rotateKeyToIndex(writtenKey, index), transposition))),
+  });
+  const turningStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${rotation.get()}deg` }],
+  }));
+  const uprightStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-rotation.get()}deg` }],
+  }));
+
+  const subtitle =
+    transposition === "concert"
+      ? notation.formatKeySignature(writtenKey)
+      : t("circle.sounds", { tonic: notation.formatNote(spellTonic(concertKey)) });
+  const spokenKey = `${notation.speakKey(writtenKey)}, ${notation.speakAccidentals(subtitle)}`;
+  const isPicture = !getWedgeProps;
+
+  return (
+    <GestureDetector gesture={gesture} touchAction={onRotate ? "none" : "auto"}>
+      <View
+        collapsable={false}
+        accessible={isPicture}
+        role={isPicture ? "img" : "group"}
+        aria-label={isPicture ? t("circle.picture", { key: spokenKey }) : t("circle.name")}
+        style={{ width: size, height: size, alignSelf: "center", overflow: "hidden" }}
+      >
+        <Animated.View style={turningStyle}>
+          <CircleDrawing size={size} wedges={wedges} arrows={positionArrows} />
+          {CIRCLE_INDEXES.map((index) => (
+            <CircleItem
+              key={index}
+              index={index}
+              radius={SIGNATURE_RADIUS}
+              width={SIGNATURE_SIZE}
+              height={SIGNATURE_SIZE}
+              scale={scale}
+              uprightStyle={uprightStyle}
+            >
+              <AppText
+                variant="caption"
+                color={colors.secondaryText}
+                allowFontScaling={false}
+                style={getScaledFont(10.5, scale)}
+              >
+                {formatSignature(getKeyAtIndex(index, "major", writtenKey))}
+              </AppText>
+            </CircleItem>
+          ))}
+          {wedges.map((wedge) => {
+            const { ring, index } = wedge.position;
+            return (
+              <CircleItem
+                key={wedge.id}
+                testID={`wedge-label-${wedge.id}`}
+                index={index}
+                radius={getMiddleRadius(ring)}
+                width={(getMiddleRadius(ring) * wedge.spanDegrees * Math.PI) / 180}
+                height={RINGS[ring].outerRadius - RINGS[ring].innerRadius}
+                scale={scale}
+                uprightStyle={uprightStyle}
+                touchableProps={
+                  getWedgeProps && {
+                    "aria-label": wedge.isSuggested
+                      ? t("circle.suggestedWedge", { chord: wedge.spokenLabel })
+                      : wedge.spokenLabel,
+                    ...getWedgeProps(wedge),
+                  }
+                }
+              >
+                <WedgeLabel wedge={wedge} scale={scale} />
+              </CircleItem>
+            );
+          })}
+        </Animated.View>
+        <CircleCenter
+          title={notation.keyLabel}
+          subtitle={subtitle}
+          spokenLabel={spokenKey}
+          scale={scale}
+          onPress={onPressCenter}
+        />
+      </View>
+    </GestureDetector>
+  );
+}

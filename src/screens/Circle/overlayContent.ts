@@ -1,0 +1,147 @@
+import type { TFunction } from "i18next";
+
+import type { CircleMark } from "@/components/KeyCircle";
+import type { ChordLabel, Notation } from "@/hooks/useNotation";
+import {
+  type Chord,
+  type ChordPair,
+  type ChordSize,
+  formatQuality,
+  getBorrowedChords,
+  getDiatonicChords,
+  getDominantResolutions,
+  getRelatedKeys,
+  type Key,
+  listDistinctChords,
+  listDistinctMoves,
+  spellTonic,
+  toConcertChord,
+  type Transposition,
+} from "@/lib/theory";
+import type { Level } from "@/stores/settings";
+
+export type Overlay = "inKey" | "next" | "borrowed" | "dominants" | "relatedKeys" | "path";
+
+export const OVERLAYS_BY_LEVEL: Record<Level, readonly Overlay[]> = {
+  beginner: ["inKey", "next", "path", "borrowed", "relatedKeys", "dominants"],
+  intermediate: ["inKey", "borrowed", "next", "dominants", "path", "relatedKeys"],
+  advanced: ["inKey", "dominants", "borrowed", "relatedKeys", "path", "next"],
+};
+
+type ChordButton = { chord: Chord; label: ChordLabel };
+type OverlayContent = { buttons: ChordButton[]; marks: CircleMark[]; moves: ChordPair[] };
+
+/** Keys and chords are at concert pitch. */
+type OverlayContext = {
+  key: Key;
+  transposition: Transposition;
+  chordSize: ChordSize;
+  songChords: readonly Chord[];
+  /** The chords that `suggestedChords` follow. */
+  previousChords: readonly Chord[];
+  suggestedChords: readonly Chord[];
+  notation: Notation;
+  t: TFunction<"circle">;
+};
+
+function toButtons(chords: readonly Chord[], notation: Notation): ChordButton[] {
+  return chords.map((chord) => ({ chord, label: notation.describeChord(chord) }));
+}
+
+function buildInKey({ key, chordSize, notation }: OverlayContext): OverlayContent {
+  const buttons = toButtons(getDiatonicChords(key, chordSize), notation);
+  const marks = buttons.map(({ chord, label }) => ({ chord, caption: label.numeral }));
+  return { buttons, marks, moves: [] };
+}
+
+function buildNext({ previousChords, suggestedChords, notation }: OverlayContext): OverlayContent {
+  const lastChords = previousChords.slice(-1);
+  return {
+    buttons: toButtons(suggestedChords, notation),
+    marks: [...suggestedChords, ...lastChords].map((chord) => ({ chord })),
+    moves: lastChords.flatMap((from) => suggestedChords.map((to) => ({ from, to }))),
+  };
+}
+
+function buildBorrowed({ key, chordSize, notation }: OverlayContext): OverlayContent {
+  const chords = getBorrowedChords(key, chordSize);
+  const tonicChords = getDiatonicChords(key, chordSize).slice(0, 1);
+  return {
+    buttons: toButtons(chords, notation),
+    marks: [...chords, ...tonicChords].map((chord) => ({ chord })),
+    moves: [],
+  };
+}
+
+function buildDominants({ key, notation, t }: OverlayContext): OverlayContent {
+  const moves = getDominantResolutions(key);
+  const buttons = moves.map(({ from, to }) => {
+    const label = notation.describeChord(from);
+    const target = notation.describeChord(to);
+    const numeral = t("dominantTarget", { target: target.symbol });
+    const spokenLabel = t("spokenDominant", {
+      chord: label.spokenSymbol,
+      target: target.spokenSymbol,
+    });
+    return { chord: from, label: { ...label, numeral, spokenLabel } };
+  });
+  const dominantMarks = buttons.map(({ chord, label }) => ({
+    chord,
+    title: label.symbol,
+    caption: notation.describeChord(chord).numeral,
+    spokenLabel: label.spokenLabel,
+  }));
+  return { buttons, marks: [...dominantMarks, ...moves.map(({ to }) => ({ chord: to }))], moves };
+}
+
+function buildRelatedKeys({
+  transposition,
+  chordSize,
+  notation,
+  t,
+}: OverlayContext): OverlayContent {
+  const content: OverlayContent = { buttons: [], marks: [], moves: [] };
+  for (const { relation, key, tonicChord } of getRelatedKeys(notation.writtenKey, chordSize)) {
+    const chord = toConcertChord(tonicChord, transposition);
+    // Each chord is spelled in its own key: the parallel key of D♭ major is C♯ minor.
+    const tonic = notation.formatNote(spellTonic(key));
+    const numeral = t(`relations.${relation}.name`);
+    const spokenLabel = `${notation.speakKey(key)}, ${numeral}`;
+    const symbol = tonic + formatQuality(tonicChord.quality);
+    content.buttons.push({
+      chord,
+      label: { ...notation.describeChord(chord), symbol, numeral, spokenLabel },
+    });
+    content.marks.push({
+      chord,
+      title: tonic + formatQuality(key.mode === "major" ? "maj" : "min"),
+      caption: t(`relations.${relation}.short`),
+      spokenLabel,
+    });
+  }
+  return content;
+}
+
+function buildPath({ songChords, notation, t }: OverlayContext): OverlayContent {
+  const buttons = toButtons(listDistinctChords(songChords), notation);
+  const marks = buttons.map(({ chord, label }, index) => ({
+    chord,
+    badge: String(index + 1),
+    spokenLabel: t("spokenStep", { number: index + 1, chord: label.spokenLabel }),
+  }));
+  return { buttons, marks, moves: listDistinctMoves(songChords) };
+}
+
+const OVERLAY_BUILDERS: Record<Overlay, (context: OverlayContext) => OverlayContent> = {
+  inKey: buildInKey,
+  next: buildNext,
+  borrowed: buildBorrowed,
+  dominants: buildDominants,
+  relatedKeys: buildRelatedKeys,
+  path: buildPath,
+};
+
+/** What `overlay` shows: the buttons under the circle, and the marks and arrows on it. */
+export function buildOverlayContent(overlay: Overlay, context: OverlayContext): OverlayContent {
+  return OVERLAY_BUILDERS[overlay](context);
+}

@@ -1,0 +1,28 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useContentWidth } from "@/components/ui";
+import { sizes, spacing } from "@/themes";
+
+type CircleLayout = {
+  circleSize: number;
+  /** True when the screen has to scroll to show the song's preview. */
+  isCompact: boolean;
+};
+
+/** The title bar, the overlay chips, the legend, the buttons, the piano and the preview. */
+const OTHER_CONTENT_HEIGHT = 356;
+const MIN_CIRCLE_SIZE = 340;
+const MAX_CIRCLE_SIZE = 560;
+/** The key signatures leave the square's sides almost empty, so it reaches into the gutters. */
+const GUTTER_OVERLAP = spacing.md;
+
+/** Fits the whole screen into the window where that leaves the circle legible. */
+export function useCircleLayout(): CircleLayout {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const maxSize = Math.min(useContentWidth() + 2 * GUTTER_OVERLAP, MAX_CIRCLE_SIZE);
+  const freeHeight = height - top - bottom - sizes.tabBar - OTHER_CONTENT_HEIGHT;
+  const circleSize = Math.min(maxSize, Math.max(freeHeight, MIN_CIRCLE_SIZE));
+  return { circleSize, isCompact: circleSize > freeHeight + spacing.xl };
+}
