@@ -17,13 +17,13 @@ function deleteClipFile({ file }: Clip): void {
 }
 
 export function createPhoneAudio(): AudioService {
-  const directory = new Directory(Paths.cache, "playback");
   /** Oldest first. */
   const clips: Clip[] = [];
   let fileCount = 0;
 
   /** No name is used twice in one run, so a player never reads a file that is being rewritten. */
   function createFile(): File {
+    const directory = new Directory(Paths.cache, "playback");
     // A run that was killed while playing leaves its files behind.
     if (fileCount === 0 && directory.exists) directory.delete();
     const file = new File(directory, `${fileCount++}.wav`);
