@@ -16,8 +16,8 @@ type WeightedSample = KeySample & { weight: number };
 type MutableProfile = { major: number[][]; minor: number[][] };
 
 const ITERATION_COUNT = 150;
-const LEARNING_RATE = 2;
-const L2_PENALTY = 0.002;
+const LEARNING_RATE = 4;
+const L2_PENALTY = 0.0005;
 
 function createSample({ tonic, mode }: CorpusSong, sections: CorpusSong["sections"]): KeySample {
   const labels = sections.flatMap((section) => section.bars.flat());

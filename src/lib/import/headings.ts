@@ -76,7 +76,8 @@ export function splitLeadingHeading(
   );
   if (rest) {
     const isRehearsalMark =
-      /^[A-H]\d?$/.test(label.name) && (!bracketed || /^[^[]*\|[^[]*$/.test(rest.slice(0, 200)));
+      /^[A-H]\d?$/.test(label.name) &&
+      ((bracketed ?? parenthesised) === undefined || /^[^[]*\|[^[]*$/.test(rest.slice(0, 200)));
     const isCustomLabel = beforeColon !== undefined && /^\S{2,}(?: \d+)?$/.test(label.name);
     const isHeading =
       SECTION_NAME_PATTERN.test(label.name) ||

@@ -1,4 +1,4 @@
-import type { NoteNameSystem } from "@/lib/theory";
+import { type NoteNameSystem, parseChordSymbol } from "@/lib/theory";
 
 import { getLineKind } from "./lineKind";
 import { collapseSpaces } from "./text";
@@ -10,6 +10,18 @@ const BAR_LINE_PATTERN = /:?\|+:?/g;
 
 export function hasBrackets(line: string): boolean {
   return BRACKET_PATTERN.test(line);
+}
+
+/** Rewrites the chords of "(G)Amazing (C)grace" in brackets. A row of chords stays as it is. */
+export function bracketParenthesisedChords(line: string, noteNames: NoteNameSystem): string {
+  const bracketedLine = line.replace(/\(([A-H][^()\s]{0,15})\)/g, (match, symbol: string) =>
+    parseChordSymbol(symbol, noteNames) ? `[${symbol}]` : match,
+  );
+  if (bracketedLine === line) return line;
+  const otherTokens = tokeniseChordLine(bracketedLine.replace(/\[[^[\]]{0,80}\]/g, ""), noteNames);
+  const hasWords =
+    otherTokens.some(({ type }) => type === "unknown") && getLineKind(otherTokens) === "lyrics";
+  return hasWords ? bracketedLine : line;
 }
 
 function readBracket(content: string, noteNames: NoteNameSystem): Token[] {
@@ -43,5 +55,5 @@ export function readInlineChords(line: string, noteNames: NoteNameSystem): Chart
   if (!hasLyrics) return [chords];
 
   const text = collapseSpaces(outsideParts.join("").replace(BAR_LINE_PATTERN, ""));
-  return [chords, { type: "lyrics", text, isVerbatim: false }];
+  return [chords, { type: "lyrics", text, isAmbiguous: false }];
 }

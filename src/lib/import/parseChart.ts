@@ -75,6 +75,7 @@ export function parseChart(
   const lines = splitLines(text);
   const chartNoteNames = declaresEnglishNoteNames(lines) ? "english" : noteNames;
   const lineItems = readItems(lines, chartNoteNames);
+  if (!lineItems) return createFailedChart("tooManySections");
   const items = options.isExcerpt ? reportSongFields(lineItems) : readPreamble(lineItems);
   const rows = items.filter((item) => item.type === "chords");
   const tokens = rows.flatMap((row) => row.tokens);

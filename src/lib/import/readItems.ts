@@ -1,10 +1,10 @@
+import { SONG_LIMITS } from "@/lib/song";
 import type { NoteNameSystem } from "@/lib/theory";
 
 import { type Directive, parseDirective, readDirective, readEnvironmentStart } from "./directives";
 import { hasBrackets } from "./inlineChords";
 import { getLineKind } from "./lineKind";
 import { type LineContext, readGridLine, readLabelledLine, readLine } from "./readLine";
-import { collapseSpaces } from "./text";
 import { tokeniseChordLine } from "./tokenise";
 import type { ChartItem, NumberedItem } from "./types";
 
@@ -13,10 +13,13 @@ type ReaderState = LineContext & { environment: string | null; hasMusic: boolean
 const SKIPPED_ENVIRONMENTS = new Set(["abc", "tab", "ly", "svg", "strum", "musicxml"]);
 /** Stands for the environment of everything after `{new_song}`. */
 const NEXT_SONG = "new_song";
+/** Every bar full, and a rehearsal letter, which looks like a chord, on every section. */
+const MAX_CHORD_COUNT =
+  SONG_LIMITS.maxSections * (SONG_LIMITS.maxBars * SONG_LIMITS.maxChordsPerBar + 1);
 const DIRECTIVE_PATTERN = /(\{[^{}]*\})/;
 
 function readComment(directive: Directive, context: LineContext): ChartItem[] {
-  const text = collapseSpaces(directive.value);
+  const text = directive.value;
   const items = text ? readLabelledLine(text, context) : [];
   return items ?? [{ type: "notice", code: "skippedText", text }];
 }
@@ -63,11 +66,10 @@ function readText(line: string, state: ReaderState): ChartItem[] {
   if (isComment(line, state.noteNames))
     return [{ type: "notice", code: "skippedDirective", text: line }];
   if (state.environment === "lyrics" && !hasBrackets(line)) {
-    return [{ type: "lyrics", text: line, isVerbatim: true }];
+    return [{ type: "lyrics", text: line, isAmbiguous: false }];
   }
   if (line === "") return [];
-  const text = collapseSpaces(line);
-  return state.environment === "grid" ? readGridLine(text, state) : readLine(text, state);
+  return state.environment === "grid" ? readGridLine(line, state) : readLine(line, state);
 }
 
 function readSourceLine(line: string, state: ReaderState): ChartItem[] {
@@ -89,10 +91,11 @@ function readSourceLine(line: string, state: ReaderState): ChartItem[] {
   });
 }
 
-function readLines(lines: readonly string[], context: LineContext): NumberedItem[] {
+function readLines(lines: readonly string[], context: LineContext): NumberedItem[] | null {
   const state: ReaderState = { ...context, environment: null, hasMusic: false };
   const items: NumberedItem[] = [];
   let continuedText = "";
+  let chordCount = 0;
   for (const [index, line] of lines.entries()) {
     if (state.environment === NEXT_SONG) break;
     if (line.endsWith("\\") && index < lines.length - 1) {
@@ -102,29 +105,25 @@ function readLines(lines: readonly string[], context: LineContext): NumberedItem
     for (const item of readSourceLine(continuedText + line, state)) {
       items.push({ ...item, lineNumber: index + 1 });
       state.hasMusic ||= item.type === "chords" || item.type === "lyrics";
+      if (item.type === "chords")
+        chordCount += item.tokens.filter(({ type }) => type === "chord").length;
     }
+    if (chordCount > MAX_CHORD_COUNT) return null;
     continuedText = "";
   }
   return items;
 }
 
 /** "a" or "1" alone is a chord in a chart that has no words, or that writes other chords so. */
-function shouldReadAmbiguousAsChords(
-  items: readonly NumberedItem[],
-  noteNames: NoteNameSystem,
-): boolean {
-  const lyricKinds = items.flatMap((item) =>
-    item.type === "lyrics" && !item.isVerbatim
-      ? [getLineKind(tokeniseChordLine(item.text, noteNames))]
-      : [],
-  );
-  if (!lyricKinds.includes("ambiguous")) return false;
+function shouldReadAmbiguousAsChords(items: readonly NumberedItem[]): boolean {
+  const lyricLines = items.filter((item) => item.type === "lyrics");
+  if (!lyricLines.some(({ isAmbiguous }) => isAmbiguous)) return false;
   const chords = items
     .flatMap((item) => (item.type === "chords" ? item.tokens : []))
     .filter((token) => token.type === "chord");
   const hasOnlyCapitalLetters =
     chords.length > 0 && chords.every(({ text }) => /^[A-H]/.test(text));
-  return !lyricKinds.includes("lyrics") || !hasOnlyCapitalLetters;
+  return lyricLines.every(({ isAmbiguous }) => isAmbiguous) || !hasOnlyCapitalLetters;
 }
 
 function getRehearsalLetter(item: NumberedItem): string | null {
@@ -148,11 +147,17 @@ function resolveRehearsalLetters(items: NumberedItem[]): NumberedItem[] {
   });
 }
 
-/** Reads every line of a chart into fields, headings, chord rows, lyrics and notices. */
-export function readItems(lines: readonly string[], noteNames: NoteNameSystem): NumberedItem[] {
-  const items = readLines(lines, { noteNames, readsAmbiguousAsChords: false });
-  const readsAmbiguousAsChords = shouldReadAmbiguousAsChords(items, noteNames);
-  return resolveRehearsalLetters(
-    readsAmbiguousAsChords ? readLines(lines, { noteNames, readsAmbiguousAsChords }) : items,
-  );
+/**
+ * Reads every line of a chart into fields, headings, chord rows, lyrics and notices. Returns null
+ * as soon as there are more chords than any song holds.
+ */
+export function readItems(
+  lines: readonly string[],
+  noteNames: NoteNameSystem,
+): NumberedItem[] | null {
+  let items = readLines(lines, { noteNames, readsAmbiguousAsChords: false });
+  if (items && shouldReadAmbiguousAsChords(items)) {
+    items = readLines(lines, { noteNames, readsAmbiguousAsChords: true });
+  }
+  return items && resolveRehearsalLetters(items);
 }

@@ -1,9 +1,10 @@
 import type { NoteNameSystem } from "@/lib/theory";
 
 import { readHeading, splitLeadingHeading } from "./headings";
-import { hasBrackets, readInlineChords } from "./inlineChords";
+import { bracketParenthesisedChords, hasBrackets, readInlineChords } from "./inlineChords";
 import { getLineKind, listEvidentChords } from "./lineKind";
 import { readPlainFields } from "./plainFields";
+import { isFretNotation } from "./tablature";
 import { tokeniseChordLine } from "./tokenise";
 import type { ChartItem } from "./types";
 
@@ -13,17 +14,9 @@ export type LineContext = {
   readsAmbiguousAsChords: boolean;
 };
 
-const TABLATURE_PATTERN =
-  /^(?:[A-Ha-h][#b]? ?[|:]{0,2}|\|{1,2})[\dxhpbr/\\~()|*^.<>sv -]{6,}(?:[x×(].{0,12})?$/;
-const FINGERING_PATTERN =
-  /^[A-H]\S{0,10}[ :=-]{1,4}[([]?(?:[\dxX]{6}|(?:[\dxX]{1,2}-){5}[\dxX]{1,2}|[xX0](?: [\dxX]){5})(?!\S{2})/;
 const RULE_PATTERN = /^[-–—=_*~#+. ]{3,}$/;
 const LEADING_METER_PATTERN =
   /^([|: ]{0,4})(?:\(?([2-7]\/4|2\/2|(?:[35679]|12)\/8)\)?(?= ?\|| [A-H])|T([2-9])([248])|T(12))/;
-
-function isTablature(line: string): boolean {
-  return /--/.test(line) && TABLATURE_PATTERN.test(line);
-}
 
 /** Rewrites the brackets of an iReal-style line as bar lines: "{ C | F }" and "[ C | F ]". */
 function replaceIrealSigns(line: string): string {
@@ -37,14 +30,15 @@ function replaceIrealSigns(line: string): string {
 }
 
 function readChordsOrLyrics(line: string, context: LineContext): ChartItem[] {
-  if (hasBrackets(line)) return readInlineChords(line, context.noteNames);
+  const inlineLine = hasBrackets(line) ? line : bracketParenthesisedChords(line, context.noteNames);
+  if (hasBrackets(inlineLine)) return readInlineChords(inlineLine, context.noteNames);
 
   const tokens = tokeniseChordLine(line, context.noteNames);
   const kind = getLineKind(tokens);
   if (kind === "chords" || (kind === "ambiguous" && context.readsAmbiguousAsChords)) {
     return [{ type: "chords", tokens, isInline: false }];
   }
-  const lyrics: ChartItem = { type: "lyrics", text: line, isVerbatim: false };
+  const lyrics: ChartItem = { type: "lyrics", text: line, isAmbiguous: kind === "ambiguous" };
   const chords = listEvidentChords(tokens).join(" ");
   return chords.length > 1
     ? [lyrics, { type: "notice", code: "chordsInLyrics", text: chords }]
@@ -80,7 +74,7 @@ export function readLabelledLine(line: string, context: LineContext): ChartItem[
 /** Reads one line that is not a ChordPro directive or comment. */
 export function readLine(line: string, context: LineContext): ChartItem[] {
   if (RULE_PATTERN.test(line)) return [];
-  if (isTablature(line) || FINGERING_PATTERN.test(line)) {
+  if (isFretNotation(line, context.noteNames)) {
     return [{ type: "notice", code: "skippedBlock", text: line }];
   }
   return readLabelledLine(line, context) ?? readContent(line, context);

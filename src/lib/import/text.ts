@@ -8,7 +8,7 @@ const CONTROL_PATTERN = /[^\n -~\u00a1-\uffff]|[^\S\n]/g;
 const MARKUP_PATTERN =
   /<\/?(?:b|i|u|s|tt|big|small|sub|sup|span|pre)(?: [^<>\n]{0,100})?>|\[\/?(?:ch|tab)\]/g;
 
-/** The text's trimmed lines, with every kind of white space as a space and without markup. */
+/** The text's trimmed lines, with each run of white space as one space, and without markup. */
 export function splitLines(text: string): string[] {
   return text
     .replace(/\r\n?|[\u0085\u2028\u2029]/g, "\n")
@@ -16,7 +16,7 @@ export function splitLines(text: string): string[] {
     .replace(CONTROL_PATTERN, " ")
     .replace(MARKUP_PATTERN, "")
     .split("\n")
-    .map((line) => line.trim());
+    .map(collapseSpaces);
 }
 
 export function collapseSpaces(text: string): string {
@@ -37,7 +37,7 @@ function escapeCharacter(character: string): string {
 /** Escapes whatever `splitLines` or a ChordPro reader would interpret, on one line of text. */
 export function escapeText(text: string): string {
   return text
-    .replace(/[\\[\]{}\n]|<(?=[/a-z])|^[# ]| $/g, escapeCharacter)
+    .replace(/[\\[\]{}\n]|<(?=[/a-z])|^[# ]| (?= |$)/g, escapeCharacter)
     .replace(INVISIBLE_PATTERN, escapeCharacter)
     .replace(CONTROL_PATTERN, (character) =>
       character === " " ? character : escapeCharacter(character),

@@ -8,9 +8,11 @@ const ANY_KEY = createKey(0, "major");
 
 const BAR_LINE_PATTERN = /(:?\|(?:\||:(?=\|))*(?::|\]|\.(?=\s*$))?)/;
 const WORD_PATTERN = /\([^()]{1,80}\)(?=\s|$)|\S+/g;
+// No chord or sign starts with these letters, which spares most lyrics the chord parser.
+const PLAIN_WORD_PATTERN = /^(?!nc|tacet)[j-uwyz][a-z'’]+[,.]?$/i;
 const NO_CHORD_PATTERN = /^(?:n\.?c\.?|n\/c|tacet)$/i;
 const HOLD_PATTERN = /^(?:[./·•…]{1,8}|[-–—_]{1,3})$/;
-const SEPARATOR_PATTERN = /^(?:[,;→>]|[-=]>|[-–—_=]{4,})$/;
+const SEPARATOR_PATTERN = /^(?:[,;→>]|[-=]>|[–—_=]{4,})$/;
 const REPEAT_COUNT_PATTERN = /^(?:[x×*](\d{1,3})|(\d{1,3})[x×])$/i;
 const SPACED_REPEAT_COUNT_PATTERN =
   /(^|[\s(|])(?:[x×] (\d{1,3})|(?:repeat |play )?(\d{1,3}) (?:times|[x×](?=\)|$)))(?=$|[\s)])/gi;
@@ -75,6 +77,7 @@ function readEveryPart(parts: string[], noteNames: NoteNameSystem): Token[] | nu
 }
 
 function readWord(word: string, noteNames: NoteNameSystem): Token[] {
+  if (PLAIN_WORD_PATTERN.test(word)) return [{ type: "unknown", text: word }];
   if (/^\(.*\)$/.test(word)) {
     const tokens = readEveryPart(word.slice(1, -1).split(/[\s–—]|-(?=[A-H])/), noteNames);
     return tokens ?? [{ type: "annotation", text: word }];
@@ -84,6 +87,7 @@ function readWord(word: string, noteNames: NoteNameSystem): Token[] {
 
   // A joined row, such as "C-G-Am-F", keeps its readable chords where one symbol is unknown.
   const parts = word.split(JOINER_PATTERN);
+  if (parts.length === 1) return [{ type: "unknown", text: word }];
   const partTokens = parts.map((part) => readDecoratedWord(part, noteNames));
   const readableCount = partTokens.filter((part) => part !== null).length;
   if (readableCount * 2 <= parts.length) return [{ type: "unknown", text: word }];
@@ -99,13 +103,20 @@ function readSegment(segment: string, noteNames: NoteNameSystem): Token[] {
   return [{ type: "ending", number: Number(ending[1] ?? ending[2]) }, ...tokens];
 }
 
-/** Among Nashville numbers, "b7" is the flattened seventh degree and not the chord B7. */
-function resolveFlatDegrees(tokens: Token[]): Token[] {
-  const hasNumbers = tokens.some((token) => token.type === "chord" && token.notation === "number");
-  if (!hasNumbers) return tokens;
-  return tokens.map((token) =>
-    token.type === "chord" && /^b[1-7]/.test(token.text) ? { ...token, notation: "number" } : token,
-  );
+/**
+ * Beside letter chords, a digit counts beats or frets and is not a Nashville number. Beside other
+ * numbers, "b7" is the flattened seventh degree and not the chord B7.
+ */
+function resolveDigits(tokens: Token[]): Token[] {
+  const chords = tokens.filter((token) => token.type === "chord");
+  if (!chords.some(({ notation }) => notation === "number")) return tokens;
+  const hasLetters = chords.some(({ text }) => /^[A-H]/.test(text));
+  return tokens.map((token) => {
+    if (token.type !== "chord") return token;
+    if (hasLetters)
+      return /^\d/.test(token.text) ? { type: "annotation", text: token.text } : token;
+    return /^b[1-7]/.test(token.text) ? { ...token, notation: "number" } : token;
+  });
 }
 
 /**
@@ -115,8 +126,9 @@ function resolveFlatDegrees(tokens: Token[]): Token[] {
  */
 export function tokeniseChordLine(line: string, noteNames: NoteNameSystem): Token[] {
   const text = BAR_GLYPHS.reduce((result, [glyph, barLine]) => result.replace(glyph, barLine), line)
-    .replace(/\s+/g, " ")
+    .replace(/(?:\s|-{2,})+/g, " ")
     .replace(/\bN\. C\./g, "N.C.")
+    .replace(/\((no|omit|add) (?=\d)/g, "($1")
     .replace(SPACED_SUFFIX_PATTERN, "$1")
     .replace(SPACED_REPEAT_COUNT_PATTERN, "$1x$2$3");
 
@@ -133,5 +145,5 @@ export function tokeniseChordLine(line: string, noteNames: NoteNameSystem): Toke
       },
     ];
   });
-  return resolveFlatDegrees(tokens);
+  return resolveDigits(tokens);
 }

@@ -105,7 +105,8 @@ export type ChartItem =
   | { type: "environmentEnd" }
   | { type: "sectionReference"; name: string; repeatCount: number; label?: string }
   | { type: "chords"; tokens: Token[]; isInline: boolean }
-  | { type: "lyrics"; text: string; isVerbatim: boolean }
+  // `isAmbiguous`: the line could also be read as chords.
+  | { type: "lyrics"; text: string; isAmbiguous: boolean }
   | { type: "notice"; code: ChartNoticeCode; text: string };
 
 export type NumberedItem = ChartItem & { lineNumber: number };

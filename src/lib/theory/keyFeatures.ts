@@ -13,6 +13,9 @@ export type KeyProfile = Record<Mode, ModeProfile>;
 const CHORD_CLASSES = ["major", "dominant", "minor", "diminished", "open"] as const;
 const DOMINANT_QUALITY_PATTERN = /^(?:7(?!sus)|9$|11|13)/;
 
+/** The first and last chord count about as much as a frequent chord's share. */
+const EDGE_CHORD_VALUE = 0.4;
+
 const SHARE_ROW = 0;
 const FIRST_CHORD_ROW = SHARE_ROW + CHORD_CLASSES.length;
 const LAST_CHORD_ROW = FIRST_CHORD_ROW + CHORD_CLASSES.length;
@@ -27,9 +30,9 @@ function classifyQuality(quality: ChordQuality): (typeof CHORD_CLASSES)[number] 
   return triadQuality === "dim" ? "diminished" : "major";
 }
 
-function createChordFeature(firstRow: number, chord: Chord): KeyFeature {
+function createChordFeature(firstRow: number, chord: Chord, value: number): KeyFeature {
   const row = firstRow + CHORD_CLASSES.indexOf(classifyQuality(chord.quality));
-  return { row, root: chord.root, value: 1 };
+  return { row, root: chord.root, value };
 }
 
 /** Merges equal occurrences into the square root of their share, so that a vamp cannot dominate. */
@@ -59,10 +62,10 @@ export function listKeyFeatures(chords: readonly Chord[]): KeyFeature[] {
     return [{ row, root: chord.root, value: 1 }];
   });
   return [
-    ...mergeIntoShares(chords.map((chord) => createChordFeature(SHARE_ROW, chord))),
+    ...mergeIntoShares(chords.map((chord) => createChordFeature(SHARE_ROW, chord, 1))),
     ...mergeIntoShares(rootMotions),
-    createChordFeature(FIRST_CHORD_ROW, firstChord),
-    createChordFeature(LAST_CHORD_ROW, lastChord),
+    createChordFeature(FIRST_CHORD_ROW, firstChord, EDGE_CHORD_VALUE),
+    createChordFeature(LAST_CHORD_ROW, lastChord, EDGE_CHORD_VALUE),
   ];
 }
 

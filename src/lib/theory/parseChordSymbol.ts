@@ -76,7 +76,8 @@ function matchNote(
 
 /** Like `parseChordSymbol`, and also reports whether the chord has exactly the symbol's tones. */
 export function matchChordSymbol(symbol: string, noteNames: NoteNameSystem): ChordMatch | null {
-  if (symbol.length > MAX_SYMBOL_LENGTH) return null;
+  // "♭7" is a scale degree, although it normalises to the lower-case chord "b7".
+  if (symbol.length > MAX_SYMBOL_LENGTH || symbol.trimStart().startsWith("♭")) return null;
   const text = normaliseSymbol(symbol);
   const root = matchNote(text, noteNames);
   if (!root) return null;

@@ -19,12 +19,7 @@ export const ChartPreview = memo(function ChartPreview({
     <>
       <NoticeList notices={chart.notices} severity="warning" />
       {chart.sections.map((section, index) => (
-        <SectionPreview
-          key={index}
-          section={section}
-          timeSignature={chart.timeSignature}
-          notation={notation}
-        />
+        <SectionPreview key={index} section={section} notation={notation} />
       ))}
       <NoticeList notices={chart.notices} severity="remark" />
     </>
