@@ -1,0 +1,67 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Info from "lucide-react-native/icons/info";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { createThemedStyles, radii, spacing, useTheme } from "@/themes";
+
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import type { Icon } from "../icon";
+
+type NoticeProps = {
+  message: string;
+  tone?: "info" | "error";
+  icon?: Icon;
+  action?: { label: string; onPress: () => void };
+};
+
+/** An inline message that stays until its cause is gone. */
+export function Notice({ message, tone = "info", icon, action }: NoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isError = tone === "error";
+  const NoticeIcon = icon ?? (isError ? CircleAlert : Info);
+  const color = isError ? colors.danger : colors.text;
+  return (
+    <View style={[styles.notice, isError && styles.error]}>
+      <View style={styles.content}>
+        <NoticeIcon color={color} size={18} />
+        <AppText
+          variant="secondary"
+          role={isError ? "alert" : undefined}
+          aria-live="polite"
+          color={color}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </View>
+      {action && <Button {...action} variant="plain" size="small" style={styles.action} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  notice: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.chip,
+    borderCurve: "continuous",
+    backgroundColor: colors.fill,
+  },
+  error: { backgroundColor: colors.dangerTint },
+  content: {
+    flexGrow: 1,
+    flexBasis: 170,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  message: { flex: 1 },
+  action: { paddingHorizontal: spacing.sm },
+}));

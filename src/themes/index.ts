@@ -1,0 +1,4 @@
+export * from "./context";
+export * from "./metrics";
+export * from "./palettes";
+export * from "./typography";
