@@ -1,0 +1,104 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText, Touchable, type TouchableProps } from "@/components/ui";
+import type { ChordLabel } from "@/hooks/useNotation";
+import { maxFontScales, radii, spacing, useTheme } from "@/themes";
+
+import { FunctionShape } from "../DegreeShape";
+import { fitChordLabel } from "./fitChordLabel";
+
+export { getMinChipWidth } from "./fitChordLabel";
+
+export const CHORD_CHIP_HEIGHT = 58;
+const UNMEASURED_WIDTH = 72;
+
+type ChordChipProps = TouchableProps & {
+  label: ChordLabel;
+  /** Inverts the chip: the chord is sounding or chosen. */
+  isActive?: boolean;
+  /** In points. Without it the chip shares its row equally and measures itself. */
+  width?: number;
+};
+
+/** A chord symbol over its numeral, coloured by harmonic function. A button if it has a handler. */
+export function ChordChip({
+  label,
+  isActive = false,
+  width,
+  style,
+  children,
+  ...touchableProps
+}: ChordChipProps): ReactElement {
+  const { colors, harmony, usesShapes } = useTheme();
+  const [measuredWidth, setMeasuredWidth] = useState(UNMEASURED_WIDTH);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.chord);
+  const { symbolLines, symbolSize, numeralSize } = fitChordLabel(
+    label,
+    width ?? measuredWidth,
+    fontScale,
+  );
+  const { text, tint, solid, onSolid } = harmony[label.harmonicFunction];
+  const accentColor = isActive ? onSolid : text;
+  const isButton = Boolean(touchableProps.onPress ?? touchableProps.onPressIn);
+
+  return (
+    <Touchable
+      aria-label={label.spokenLabel}
+      role={isButton ? "button" : "img"}
+      focusable={isButton}
+      onLayout={width ? undefined : (event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+      {...touchableProps}
+      style={[
+        styles.chip,
+        width ? { width } : styles.flexible,
+        { backgroundColor: isActive ? solid : tint },
+        !isButton && styles.inert,
+        style,
+      ]}
+    >
+      {/* The fitted sizes already include the system font scale. */}
+      {symbolLines.map((line) => (
+        <AppText
+          key={line}
+          variant="chord"
+          color={isActive ? onSolid : colors.text}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={{ fontSize: symbolSize, lineHeight: (24 * fontScale) / symbolLines.length + 2 }}
+        >
+          {line}
+        </AppText>
+      ))}
+      <AppText
+        variant="numeral"
+        color={accentColor}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={{ fontSize: numeralSize, lineHeight: 15 * fontScale }}
+      >
+        {label.numeral}
+      </AppText>
+      {usesShapes && (
+        <View style={styles.shape}>
+          <FunctionShape harmonicFunction={label.harmonicFunction} color={accentColor} />
+        </View>
+      )}
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    height: CHORD_CHIP_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingBottom: 2,
+    borderRadius: radii.chip,
+    borderCurve: "continuous",
+  },
+  flexible: { flex: 1 },
+  inert: { pointerEvents: "none" },
+  shape: { position: "absolute", top: spacing.xs, right: spacing.xs + 1 },
+});

@@ -1,0 +1,130 @@
+import { useNavigation } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import FileX from "lucide-react-native/icons/file-x";
+import Plus from "lucide-react-native/icons/plus";
+import Spline from "lucide-react-native/icons/spline";
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  Screen,
+  useContentInset,
+  useContentWidth,
+} from "@/components/ui";
+import { useAccessGate, useIsAllowed } from "@/hooks/useAccessGate";
+import { useNotation } from "@/hooks/useNotation";
+import { useSelectionStore, useSongsStore } from "@/hooks/useStores";
+import { getSongKey, type Song } from "@/lib/song";
+import type { RootStackParams } from "@/navigation/routes";
+import { spacing } from "@/themes";
+
+import { EditorActions } from "./EditorActions";
+import { createRowBuilder } from "./editorRows";
+import type { EditorSheet } from "./editorSheet";
+import { EditorSheets } from "./EditorSheets";
+import { PlaybackBar } from "./PlaybackBar";
+import { SectionRow } from "./SectionRow";
+import { SongHeader } from "./SongHeader";
+import { useFollowPlayback } from "./useFollowPlayback";
+
+export function SongEditorScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootStackParams, "SongEditor">): ReactElement {
+  const { t } = useTranslation("editor");
+  const song = useSongsStore((state) => state.songs[route.params.songId]);
+  if (song) return <SongEditor key={song.id} song={song} />;
+  return (
+    <Screen onBack={navigation.goBack}>
+      <EmptyState
+        icon={FileX}
+        title={t("missing.title")}
+        message={t("missing.message")}
+        action={{ label: t("missing.action"), onPress: navigation.goBack }}
+      />
+    </Screen>
+  );
+}
+
+function SongEditor({ song }: { song: Song }): ReactElement {
+  const { t } = useTranslation("editor");
+  const navigation = useNavigation();
+  const songId = song.id;
+  const runIfAllowed = useAccessGate();
+  const isEditable = useIsAllowed({ type: "editSong", songId });
+  const openSong = useSelectionStore((state) => state.openSong);
+  const notation = useNotation(getSongKey(song), song.transposition);
+  const rowWidth = useContentWidth();
+  const contentInset = useContentInset();
+  const [sheet, setSheet] = useState<EditorSheet | null>(null);
+
+  const buildRows = useMemo(
+    () => createRowBuilder({ notation, rowWidth, isEditable }),
+    [notation, rowWidth, isEditable],
+  );
+  const rows = useMemo(() => buildRows(song.sections), [buildRows, song.sections]);
+  const followingListProps = useFollowPlayback(songId, rows);
+
+  useEffect(() => openSong(songId), [openSong, songId]);
+
+  const openSheet = useCallback(
+    (nextSheet: EditorSheet) => {
+      const showSheet = (): void => setSheet(nextSheet);
+      // The menus also offer playback, which a read-only song allows.
+      if (nextSheet.type === "barMenu" || nextSheet.type === "sectionMenu") showSheet();
+      else if (nextSheet.type === "export") runIfAllowed({ type: "export" }, showSheet);
+      else runIfAllowed({ type: "editSong", songId }, showSheet);
+    },
+    [runIfAllowed, songId],
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      onBack={navigation.goBack}
+      actions={<EditorActions songId={songId} onExport={() => openSheet({ type: "export" })} />}
+    >
+      <FlatList
+        {...followingListProps}
+        data={rows}
+        renderItem={({ item }) => <SectionRow row={item} onOpenSheet={openSheet} />}
+        initialNumToRender={14}
+        windowSize={5}
+        contentContainerStyle={{ paddingHorizontal: contentInset, paddingBottom: spacing.lg }}
+        ListHeaderComponent={
+          <SongHeader song={song} isEditable={isEditable} onOpenSheet={openSheet} />
+        }
+        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={
+          <ChipRow wraps>
+            <Chip
+              icon={Plus}
+              label={t("addSection")}
+              onPress={() => openSheet({ type: "addSection" })}
+            />
+            <Chip
+              icon={Spline}
+              label={t("connections")}
+              onPress={() => navigation.navigate("Connections", { songId })}
+            />
+          </ChipRow>
+        }
+      />
+      <PlaybackBar song={song} />
+      {sheet && (
+        <EditorSheets
+          song={song}
+          sheet={sheet}
+          onOpenSheet={openSheet}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingTop: spacing.sm } });

@@ -1,0 +1,70 @@
+import { getMinChipWidth } from "@/components/ChordChip/fitChordLabel";
+import type { ChordLabel } from "@/hooks/useNotation";
+import { sizes } from "@/themes/metrics";
+
+export const BAR_GAP = 6;
+export const CHORD_GAP = 2;
+const BARS_PER_ROW = 4;
+
+/** A bar, or the add-bar button when `barIndex` equals the section's bar count. */
+export type BarCell = { barIndex: number; width: number; chordWidths: number[] };
+
+function sum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+/** Shares `totalWidth` equally, except that each item gets at least its minimum where all fit. */
+function shareWidth(totalWidth: number, minWidths: readonly number[]): number[] {
+  const minTotal = sum(minWidths);
+  if (minTotal >= totalWidth) return minWidths.map(() => totalWidth / minWidths.length);
+  let remainingWidth = totalWidth;
+  let remainingCount = minWidths.length;
+  for (const minWidth of [...minWidths].sort((first, second) => second - first)) {
+    if (minWidth <= remainingWidth / remainingCount) break;
+    remainingWidth -= minWidth;
+    remainingCount -= 1;
+  }
+  return minWidths.map((minWidth) => Math.max(minWidth, remainingWidth / remainingCount));
+}
+
+function getMinChordWidths(labels: readonly ChordLabel[]): number[] {
+  return labels.map((label) => Math.max(sizes.touchTarget, getMinChipWidth(label)));
+}
+
+function getMinBarWidth(labels: readonly ChordLabel[] = []): number {
+  const chordsWidth = sum(getMinChordWidths(labels)) + CHORD_GAP * (labels.length - 1);
+  return Math.max(sizes.touchTarget, chordsWidth);
+}
+
+/**
+ * Lays a section out in rows of four bars, as a musician counts them. A bar with long or many chords
+ * takes width from its neighbours, and a row that cannot fit is halved.
+ */
+export function layoutBars(
+  labelsByBar: readonly (readonly ChordLabel[])[],
+  cellCount: number,
+  rowWidth: number,
+): BarCell[][] {
+  function layoutRow(firstIndex: number, columnCount: number): BarCell[][] {
+    if (firstIndex >= cellCount) return [];
+    const barIndexes = Array.from({ length: columnCount }, (_, column) => firstIndex + column);
+    const minWidths = barIndexes.map((barIndex) => getMinBarWidth(labelsByBar[barIndex]));
+    const availableWidth = rowWidth - BAR_GAP * (columnCount - 1);
+    if (columnCount > 1 && sum(minWidths) > availableWidth) {
+      const half = columnCount / 2;
+      return [...layoutRow(firstIndex, half), ...layoutRow(firstIndex + half, half)];
+    }
+    const cells = shareWidth(availableWidth, minWidths).map((width, column) => {
+      const labels = labelsByBar[firstIndex + column] ?? [];
+      const chordsWidth = width - CHORD_GAP * (labels.length - 1);
+      const chordWidths = shareWidth(chordsWidth, getMinChordWidths(labels));
+      return { barIndex: firstIndex + column, width, chordWidths };
+    });
+    return [cells.filter(({ barIndex }) => barIndex < cellCount)];
+  }
+
+  const groupCount = Math.ceil(cellCount / BARS_PER_ROW);
+  return Array.from({ length: groupCount }, (_, group) =>
+    layoutRow(group * BARS_PER_ROW, BARS_PER_ROW),
+  ).flat();
+}
