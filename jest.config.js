@@ -1,5 +1,5 @@
-const NODE_TEST_PATTERNS = ["src/lib/", "src/data/", "src/api/", "test/sync/", "scripts/"].map(
-  (directory) => `<rootDir>/${directory}**/*.test.ts`,
+const NODE_TEST_DIRECTORIES = ["src/lib", "src/data", "src/api", "test/sync", "scripts"].map(
+  (directory) => `<rootDir>/${directory}/`,
 );
 
 // These packages publish untranspiled JSX or ES modules only.
@@ -10,7 +10,6 @@ const TRANSPILED_PACKAGES = [
   "@gorhom",
   "expo",
   "@expo",
-  "lucide-react-native",
   "standard-navigation",
 ];
 
@@ -21,6 +20,9 @@ const sharedConfig = {
     "^@assets/(.*)$": "<rootDir>/assets/$1",
     "^@dev/(.*)$": "<rootDir>/dev/$1",
     "^@test/(.*)$": "<rootDir>/test/$1",
+    // Jest resolves the icons to .mjs files, which it does not transform.
+    "^lucide-react-native/icons/(.*)$":
+      "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
   },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join("|")}))`],
 };
@@ -32,7 +34,8 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
-    testMatch: ["**/*.test.ts?(x)", ...NODE_TEST_PATTERNS.map((pattern) => `!${pattern}`)],
+    testMatch: ["**/*.test.ts?(x)"],
+    testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
   };
 }
 
@@ -43,7 +46,7 @@ module.exports = {
       ...sharedConfig,
       displayName: "node",
       testEnvironment: "node",
-      testMatch: NODE_TEST_PATTERNS,
+      testMatch: NODE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
     },
     createPhoneProject("ios"),
     createPhoneProject("android"),

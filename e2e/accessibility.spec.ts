@@ -1,0 +1,57 @@
+import { expect, type Page, test } from "@playwright/test";
+import type axe from "axe-core";
+
+import { openScene } from "./support/app";
+import { loadScenes } from "./support/loadScenes";
+
+const MIN_TARGET_SIZE = 44;
+
+async function findAxeViolations(page: Page): Promise<string[]> {
+  await page.addScriptTag({ path: require.resolve("axe-core/axe.min.js") });
+  const { violations } = await page.evaluate(() =>
+    (window as unknown as { axe: typeof axe }).axe.run("#root", {
+      runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"],
+      // Keyboard scrolling is a desktop concern; a phone's screen reader scrolls by gesture.
+      rules: { "scrollable-region-focusable": { enabled: false } },
+    }),
+  );
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+  );
+}
+
+/** Switches are left out: a phone draws its own, with its own touch area. */
+function findSmallTargets(page: Page): Promise<string[]> {
+  return page
+    .getByRole("button")
+    .or(page.getByRole("radio"))
+    .or(page.getByRole("tab"))
+    .evaluateAll(
+      (elements: HTMLElement[], minSize) =>
+        elements
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map(
+            (element) => `${element.ariaLabel}: ${element.offsetWidth} × ${element.offsetHeight}`,
+          ),
+      MIN_TARGET_SIZE,
+    );
+}
+
+for (const scene of loadScenes()) {
+  test(`${scene.name} is accessible and logs no error`, async ({ page }) => {
+    const consoleErrors: string[] = [];
+    page.on("pageerror", (error) => consoleErrors.push(error.message));
+    page.on("console", (message) => {
+      const isExpected = scene.expectedConsoleError?.test(message.text());
+      if (message.type() === "error" && !isExpected) consoleErrors.push(message.text());
+    });
+
+    await openScene(page, scene);
+
+    expect({
+      axeViolations: await findAxeViolations(page),
+      smallTargets: await findSmallTargets(page),
+      consoleErrors,
+    }).toEqual({ axeViolations: [], smallTargets: [], consoleErrors: [] });
+  });
+}

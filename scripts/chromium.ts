@@ -1,0 +1,19 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? "";
+  const candidates = searchPath
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
+  if (!executablePath) throw new Error("Chromium is not on PATH: install it, or set CHROMIUM_PATH");
+  return executablePath;
+}
+
+/** Playwright launch options for the system's Chromium. */
+export function getLaunchOptions(): { executablePath: string; args: string[] } {
+  return { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] };
+}
