@@ -14,7 +14,7 @@ test("the Blues template in A opens a song with sections and the chords A7, D7 a
   await press("Create song");
 
   expect(await screen.findByRole("button", { name: "Export" })).toBeOnTheScreen();
-  expect(screen.getByText("Intro")).toBeOnTheScreen();
+  expect(screen.getByText("Solo")).toBeOnTheScreen();
   expect(screen.getByText("Verse")).toBeOnTheScreen();
   const symbols = screen.getAllByText(/^[A-G][♭♯]?7$/).map(({ props }) => props.children);
   expect(new Set(symbols)).toEqual(new Set(["A7", "D7", "E7"]));

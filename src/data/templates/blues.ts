@@ -9,8 +9,8 @@ export const BLUES_TEMPLATES: Template[] = [
     tempo: 104,
     playbackPattern: "repeated",
     sections: [
-      { name: "intro", degrees: "V7 | IV7 | I7 | V7" },
       { name: "verse", degrees: "I7 | I7 | I7 | I7 | IV7 | IV7 | I7 | I7 | V7 | IV7 | I7 | V7" },
+      { name: "solo", degrees: "I7 | IV7 | I7 | I7 | IV7 | IV7 | I7 | I7 | V7 | IV7 | I7 | V7" },
     ],
   },
   {
@@ -36,11 +36,11 @@ export const BLUES_TEMPLATES: Template[] = [
     tempo: 88,
     playbackPattern: "sustained",
     sections: [
-      { name: "intro", degrees: "VI7 | V7♯9 | i7 | i7" },
       {
         name: "verse",
         degrees: "i7 | i7 | i7 | i7 | iv7 | iv7 | i7 | i7 | VI7 | V7♯9 | i7 | V7♯9",
       },
+      { name: "outro", degrees: "VI7 | V7♯9 | i7 | i7" },
     ],
   },
   {
@@ -63,11 +63,11 @@ export const BLUES_TEMPLATES: Template[] = [
     tempo: 138,
     playbackPattern: "sustained",
     sections: [
-      { name: "intro", degrees: "iii7 | VI7 | ii7 | V7" },
       {
         name: "head",
         degrees: "I7 | IV7 | I7 | v7 I7 | IV7 | ♯iv°7 | I7 | iii7 VI7 | ii7 | V7 | I7 VI7 | ii7 V7",
       },
+      { name: "outro", degrees: "iii7 | VI7 | ii7 V7 | I13" },
     ],
   },
 ];

@@ -7,15 +7,14 @@ import { AppText, useContentWidth } from "@/components/ui";
 import type { Notation } from "@/hooks/useNotation";
 import { usePlaybackStore } from "@/hooks/useStores";
 import { getSectionBars, type Section } from "@/lib/song";
+import { BAR_GAP, type BarCell, CHORD_GAP, layoutBars } from "@/screens/SongEditor/layoutBars";
 import { spacing } from "@/themes";
 
-const BARS_PER_ROW = 4;
-const BAR_GAP = 6;
-const CHORD_GAP = 2;
+const INNER_RADIUS = 3;
 
 type PreviewSectionProps = { section: Section; describeChord: Notation["describeChord"] };
 
-/** A section's bars, read-only, with the sounding chord highlighted. */
+/** A section's bars as the editor lays them out, read-only, with the sounding chord highlighted. */
 export function PreviewSection({ section, describeChord }: PreviewSectionProps): ReactElement {
   const { t } = useTranslation("music");
   const position = usePlaybackStore((state) =>
@@ -23,7 +22,29 @@ export function PreviewSection({ section, describeChord }: PreviewSectionProps):
       ? state.position
       : null,
   );
-  const barWidth = Math.floor((useContentWidth() - (BARS_PER_ROW - 1) * BAR_GAP) / BARS_PER_ROW);
+  const labelsByBar = getSectionBars(section).map((bar) =>
+    bar.map(({ chord }) => describeChord(chord)),
+  );
+  const rows = layoutBars(labelsByBar, section.barCount, useContentWidth());
+
+  function renderBar({ barIndex, chordWidths }: BarCell): ReactElement {
+    return (
+      <View key={barIndex} style={styles.bar}>
+        {labelsByBar[barIndex]?.map((label, chordIndex) => (
+          <ChordChip
+            key={chordIndex}
+            label={label}
+            width={chordWidths[chordIndex]}
+            isActive={position?.barIndex === barIndex && position.chordIndex === chordIndex}
+            style={[
+              chordIndex > 0 && styles.joinsPrevious,
+              chordIndex < chordWidths.length - 1 && styles.joinsNext,
+            ]}
+          />
+        ))}
+      </View>
+    );
+  }
 
   return (
     <View style={styles.section}>
@@ -33,27 +54,20 @@ export function PreviewSection({ section, describeChord }: PreviewSectionProps):
         </AppText>
         <AppText variant="secondary">{t("barCount", { count: section.barCount })}</AppText>
       </View>
-      <View style={styles.bars}>
-        {getSectionBars(section).map((bar, barIndex) => (
-          <View key={barIndex} style={styles.bar}>
-            {bar.map(({ chord }, chordIndex) => (
-              <ChordChip
-                key={chordIndex}
-                label={describeChord(chord)}
-                width={(barWidth - (bar.length - 1) * CHORD_GAP) / bar.length}
-                isActive={position?.barIndex === barIndex && position.chordIndex === chordIndex}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
+      {rows.map((cells, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {cells.map(renderBar)}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
+  section: { gap: BAR_GAP },
   heading: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
-  bars: { flexDirection: "row", flexWrap: "wrap", gap: BAR_GAP },
+  row: { flexDirection: "row", gap: BAR_GAP },
   bar: { flexDirection: "row", gap: CHORD_GAP },
+  joinsPrevious: { borderTopLeftRadius: INNER_RADIUS, borderBottomLeftRadius: INNER_RADIUS },
+  joinsNext: { borderTopRightRadius: INNER_RADIUS, borderBottomRightRadius: INNER_RADIUS },
 });

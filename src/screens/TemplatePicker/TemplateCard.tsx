@@ -7,8 +7,8 @@ import { StyleSheet, View } from "react-native";
 import { ChordTagRow } from "@/components/ChordTag";
 import { AppText, Card, IconButton, Touchable } from "@/components/ui";
 import { useNotation } from "@/hooks/useNotation";
-import { countChordUsage } from "@/lib/instruments";
 import { getSongKey, listSongChords } from "@/lib/song";
+import { listDistinctChords } from "@/lib/theory";
 import { sizes, spacing } from "@/themes";
 
 import { usePreviewPlayback } from "./usePreviewPlayback";
@@ -33,9 +33,9 @@ export function TemplateCard({
     tempo: song.tempo,
   });
   const description = t(`templates.${template.id}.description`);
-  const labels = countChordUsage(listSongChords(song))
+  const labels = listDistinctChords(listSongChords(song))
     .slice(0, MAX_TAG_COUNT)
-    .map(({ chord }) => describeChord(chord));
+    .map(describeChord);
 
   return (
     <Card style={styles.card}>

@@ -1,11 +1,12 @@
-import {
-  type ChordShapeLayout,
-  countChordUsage,
-  findEasiestShape,
-  layoutChordShape,
-} from "@/lib/instruments";
+import { type ChordShapeLayout, findEasiestShape, layoutChordShape } from "@/lib/instruments";
 import { getSongKey, listSongChords, type Song } from "@/lib/song";
-import { createKey, formatChordSymbol, type NoteNameSystem, transposeChord } from "@/lib/theory";
+import {
+  createKey,
+  formatChordSymbol,
+  listDistinctChords,
+  type NoteNameSystem,
+  transposeChord,
+} from "@/lib/theory";
 
 import { type Markup, markup } from "./markup";
 import type { ChordShapeOptions } from "./types";
@@ -48,7 +49,7 @@ export function renderChordShapes(
 ): Markup | null {
   const key = getSongKey(song);
   const shapeKey = createKey(key.root - song.capoFret, key.mode);
-  const figures = countChordUsage(listSongChords(song)).flatMap(({ chord }) => {
+  const figures = listDistinctChords(listSongChords(song)).flatMap((chord) => {
     const shape = findEasiestShape(chord, options.tuning, song.capoFret);
     if (!shape) return [];
     const shapeSymbol = formatChordSymbol(
