@@ -13,7 +13,7 @@ use rand::TryRng;
 use rand::rngs::SysRng;
 use uuid::Uuid;
 
-use super::hashing::{hash_session_secret, verify_hash};
+use super::hashing::{hash_session_secret, verify_session_secret};
 use crate::database::Database;
 use crate::error::ApiError;
 use crate::events::{Notification, publish_notification};
@@ -82,7 +82,7 @@ async fn authenticate_session(
         .ok_or(ApiError::Unauthorized)?;
 
     let idle_time = now - last_used_at;
-    if idle_time >= IDLE_LIFETIME || !verify_hash(secret, &secret_hash)? {
+    if idle_time >= IDLE_LIFETIME || !verify_session_secret(secret, &secret_hash)? {
         return Err(ApiError::Unauthorized);
     }
     if idle_time >= LAST_USED_RESOLUTION {

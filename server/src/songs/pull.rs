@@ -3,8 +3,7 @@
 use diesel::prelude::*;
 use diesel::sql_types::Text;
 use diesel_async::{AsyncPgConnection, RunQueryDsl};
-use serde::{Deserialize, Serialize};
-use serde_json::value::RawValue;
+use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
@@ -33,8 +32,8 @@ pub struct Cursor {
     baseline: Option<AccountRevision>,
 }
 
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
+#[derive(ToSchema)]
+#[schema(rename_all = "camelCase")]
 pub struct PullResponse {
     /// In account revision order: at most 100, and at most 1 MiB unless there is only one.
     #[schema(value_type = Vec<VersionedSong>)]
@@ -48,11 +47,30 @@ pub struct PullResponse {
     epoch: Uuid,
 }
 
-/// A [`VersionedSong`] as stored, sent without being deserialized.
-#[derive(Serialize)]
+/// A [`VersionedSong`] as stored.
+#[derive(Queryable)]
 struct StoredChange {
-    song: Box<RawValue>,
-    version: Box<RawValue>,
+    song_json: String,
+    version_json: String,
+}
+
+impl PullResponse {
+    /// Splices the stored JSON in verbatim. It was validated when it was pushed, and serde's
+    /// `RawValue` would spend a third of a full page's CPU time on scanning it again.
+    pub fn to_json(&self) -> String {
+        let mut json = format!(
+            r#"{{"nextSince":{},"baseline":{},"hasMore":{},"epoch":"{}","changes":["#,
+            self.next_since, self.baseline, self.has_more, self.epoch
+        );
+        for (index, change) in self.changes.iter().enumerate() {
+            if index > 0 {
+                json.push(',');
+            }
+            json.extend([r#"{"song":"#, &change.song_json]);
+            json.extend([r#","version":"#, &change.version_json, "}"]);
+        }
+        json + "]}"
+    }
 }
 
 /// Reads the counters and the songs from one snapshot, so that `nextSince` matches the page.
@@ -124,20 +142,12 @@ async fn load_changes(
     account_id: Uuid,
     since: i64,
     last_revision: i64,
-) -> Result<Vec<StoredChange>, ApiError> {
-    let rows: Vec<(String, String)> = songs::table
+) -> QueryResult<Vec<StoredChange>> {
+    songs::table
         .filter(songs::account_id.eq(account_id))
         .filter(songs::account_revision.between(since + 1, last_revision))
         .order(songs::account_revision)
         .select((songs::song_json, songs::version_json))
         .load(connection)
-        .await?;
-    rows.into_iter()
-        .map(|(song_json, version_json)| {
-            Ok(StoredChange {
-                song: RawValue::from_string(song_json).map_err(ApiError::internal)?,
-                version: RawValue::from_string(version_json).map_err(ApiError::internal)?,
-            })
-        })
-        .collect()
+        .await
 }

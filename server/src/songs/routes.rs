@@ -1,3 +1,4 @@
+use actix_web::http::header::ContentType;
 use actix_web::{HttpResponse, get, put, web};
 use actix_web_lab::extract::{Query, QueryDeserializeError};
 use serde::Serialize;
@@ -47,7 +48,9 @@ pub async fn pull_songs(
         .database
         .run(async |connection| read_page(connection, session.account_id, &cursor).await)
         .await?;
-    Ok(HttpResponse::Ok().json(page))
+    Ok(HttpResponse::Ok()
+        .content_type(ContentType::json())
+        .body(page.to_json()))
 }
 
 /// Push one song or tombstone

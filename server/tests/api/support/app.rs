@@ -9,10 +9,7 @@ use fifthwise_server::database::Database;
 use fifthwise_server::jobs;
 use tokio::sync::oneshot;
 
-use super::client::ApiClient;
-use super::database::TestDatabase;
-use super::mail_sink::MailSink;
-use super::process::build_variables;
+use super::{ApiClient, MailSink, TestDatabase, build_variables};
 
 pub const EMAIL: &str = "writer@example.com";
 
