@@ -21,6 +21,7 @@ const REFERENCE_FRETS: Record<StringInstrument, readonly number[]> = {
 };
 
 const NUT_WIDTH = 5;
+const TAPE_WIDTH = 12;
 const INLAY_SIZE = 10;
 
 type NeckProps = {
@@ -64,7 +65,9 @@ export const Neck = memo(function Neck({ instrument, strings, geometry }: NeckPr
           <View
             key={fret}
             style={[
-              centerBox(getX(fret), middleY, referenceFrets.includes(fret) ? 6 : 1, boardHeight),
+              referenceFrets.includes(fret)
+                ? centerBox(getX(fret), middleY, TAPE_WIDTH, boardHeight)
+                : centerBox(getX(fret), middleY, 1, boardHeight - stringSpacing),
               styles.guide,
             ]}
           />
@@ -117,7 +120,7 @@ export const Neck = memo(function Neck({ instrument, strings, geometry }: NeckPr
 const useStyles = createThemedStyles(({ colors }) => ({
   board: { backgroundColor: colors.fretboard },
   fret: { backgroundColor: colors.fret },
-  guide: { backgroundColor: colors.fret, opacity: 0.4 },
+  guide: { backgroundColor: colors.fret, opacity: 0.3 },
   inlay: { borderRadius: INLAY_SIZE / 2, backgroundColor: colors.inlay },
   string: { backgroundColor: colors.string },
   nut: { borderRadius: NUT_WIDTH / 2, backgroundColor: colors.text },

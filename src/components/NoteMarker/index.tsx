@@ -17,8 +17,8 @@ type NoteMarkerProps = {
   /** The diameter, in points. A colour-blind shape's corners extend beyond it. */
   size: number;
   emphasis?: MarkerEmphasis;
-  /** Separates the marker from a piano key that is as dark, or as light, as the theme's text. */
-  hasOutline?: boolean;
+  /** Swaps black and white, for a piano key in the colour of the theme's text. */
+  isInverted?: boolean;
 };
 
 type MarkerPaint = { fill: string; stroke: string; strokeWidth: number; text: string };
@@ -26,17 +26,26 @@ type MarkerPaint = { fill: string; stroke: string; strokeWidth: number; text: st
 const SHAPE_CANVAS_SCALE = 1.6;
 const HALO_SCALE = 1.4;
 
-function getMarkerPaint(note: ScaleNote, emphasis: MarkerEmphasis, theme: Theme): MarkerPaint {
-  const { colors, usesShapes } = theme;
-  const { fill, onFill } = theme.degrees[note.degree];
+function getMarkerPaint(
+  note: ScaleNote,
+  emphasis: MarkerEmphasis,
+  isInverted: boolean,
+  { colors, degrees, usesShapes }: Theme,
+): MarkerPaint {
   if (emphasis === "muted") {
-    const { strongBorder, secondaryText } = colors;
-    return { fill: colors.fill, stroke: strongBorder, strokeWidth: 1, text: secondaryText };
+    const { fill, strongBorder, secondaryText } = colors;
+    return { fill, stroke: strongBorder, strokeWidth: 1, text: secondaryText };
   }
+  const foreground = isInverted ? colors.background : colors.text;
+  const background = isInverted ? colors.text : colors.background;
+  const { fill, onFill } =
+    isInverted && note.degree === 1
+      ? { fill: foreground, onFill: background }
+      : degrees[note.degree];
   // The pale colour-blind fills need an outline to stand out from the board.
-  const stroke = usesShapes ? colors.text : fill;
+  const stroke = usesShapes ? foreground : fill;
   return note.isAlternate
-    ? { fill: colors.background, stroke, strokeWidth: 2.5, text: colors.text }
+    ? { fill: background, stroke, strokeWidth: 2.5, text: foreground }
     : { fill, stroke, strokeWidth: 1, text: onFill };
 }
 
@@ -46,13 +55,10 @@ export const NoteMarker = memo(function NoteMarker({
   label,
   size,
   emphasis = "normal",
-  hasOutline = false,
+  isInverted = false,
 }: NoteMarkerProps): ReactElement {
   const theme = useTheme();
-  const paint = getMarkerPaint(note, emphasis, theme);
-  const { fill, strokeWidth, text } = paint;
-  const stroke =
-    hasOutline && paint.stroke === theme.colors.text ? theme.colors.background : paint.stroke;
+  const { fill, stroke, strokeWidth, text } = getMarkerPaint(note, emphasis, isInverted, theme);
   const isRoot = note.degree === 1;
   const canvasSize = size * SHAPE_CANVAS_SCALE;
   const haloSize = size * HALO_SCALE;
@@ -77,7 +83,7 @@ export const NoteMarker = memo(function NoteMarker({
           }}
         />
       )}
-      {theme.usesShapes && !isRoot ? (
+      {theme.usesShapes ? (
         <Svg width={canvasSize} height={canvasSize} style={styles.shape}>
           <Path
             testID="degree-shape"

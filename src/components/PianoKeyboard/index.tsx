@@ -68,7 +68,7 @@ export function PianoKeyboard({
             label={formatLabel(note, labelMode)}
             size={markerSize}
             emphasis={getMarkerEmphasis(note, key === activeKey, highlightedPitchClasses)}
-            hasOutline={isBlack !== isDark}
+            isInverted={isBlack !== isDark}
           />
         )}
       </View>

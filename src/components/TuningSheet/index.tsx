@@ -49,7 +49,7 @@ export function TuningSheet({ onClose }: { onClose: () => void }): ReactElement 
       <ListRow
         key={id}
         title={name}
-        subtitle={noteList.join(" ")}
+        subtitle={noteList.join("  ")}
         aria-label={`${name}: ${speakAccidentals(noteList.join(", "))}`}
         isSelected={id === selectedId}
         onPress={() => {

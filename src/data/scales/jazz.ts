@@ -4,7 +4,7 @@ export const JAZZ_SCALES: readonly ScaleDefinition[] = [
   {
     name: "altered",
     tonalName: "altered",
-    aliases: ["superlocrian", "diminished whole tone", "altered dominant", "7alt ♭9 ♯9"],
+    aliases: ["superlocrian", "diminished whole tone", "altered dominant", "alt"],
   },
   {
     name: "Lydian dominant",

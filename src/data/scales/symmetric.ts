@@ -5,7 +5,7 @@ export const SYMMETRIC_SCALES: readonly ScaleDefinition[] = [
   {
     name: "half-whole diminished",
     intervals: "1P 2m 2A 3M 4A 5P 6M 7m",
-    aliases: ["dominant diminished", "octatonic", "Messiaen mode 2", "13 ♭9"],
+    aliases: ["dominant diminished", "octatonic", "Messiaen mode 2"],
   },
   { name: "whole-half diminished", tonalName: "diminished", aliases: ["diminished", "octatonic"] },
   { name: "augmented", intervals: "1P 3m 3M 5P 5A 7M", aliases: ["symmetrical augmented"] },

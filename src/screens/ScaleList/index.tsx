@@ -100,7 +100,7 @@ export function ScaleListScreen(): ReactElement {
       </View>
       <SectionList
         // A new filter starts at the top of the list.
-        key={category}
+        key={`${category} ${query}`}
         sections={sections}
         keyExtractor={({ scale }) => scale.id}
         initialNumToRender={14}

@@ -10,9 +10,9 @@ function lockOrientation(orientationLock: OrientationLock): void {
 
 export const phoneOrientation: OrientationService = {
   lockLandscape: () => lockOrientation(OrientationLock.LANDSCAPE),
-  // Android ignores the lock on tablets from version 16, and locks to the manifest's portrait before.
-  restoreDefault: () =>
-    lockOrientation(
-      Platform.OS === "ios" && Platform.isPad ? OrientationLock.ALL : OrientationLock.PORTRAIT_UP,
-    ),
+  restoreDefault() {
+    const isPad = Platform.OS === "ios" && Platform.isPad;
+    // `ALL` is rejected on any device with a home indicator, iPads included.
+    lockOrientation(isPad ? OrientationLock.DEFAULT : OrientationLock.PORTRAIT_UP);
+  },
 };

@@ -55,14 +55,12 @@ function hasDoubleStretch(frets: Frets, { lowestFret }: Grip): boolean {
   );
 }
 
-function getHandCost(frets: Frets, grip: Grip): number {
+function getHandCost(grip: Grip): number {
   return (
     grip.fingerCount * COSTS.finger +
     getPositionCost(grip.lowestFret) +
     (COSTS.span[grip.highestFret - grip.lowestFret] ?? Infinity) +
-    (grip.barre ? COSTS.barre : 0) +
-    (hasSplitFingers(frets, grip) ? COSTS.splitFingers : 0) +
-    (hasDoubleStretch(frets, grip) ? COSTS.doubleStretch : 0)
+    (grip.barre ? COSTS.barre : 0)
   );
 }
 
@@ -101,16 +99,23 @@ function getVoicingCost(frets: Frets, { strings, tones }: SearchSpace): number {
   return cost;
 }
 
-/** `soundingMask` holds a bit for each pitch class that `frets` sounds. */
+/**
+ * `soundingMask` holds a bit for each pitch class that `frets` sounds. Returns Infinity as soon as
+ * the difficulty is known to reach `limit`, which most shapes do.
+ */
 export function getDifficulty(
   space: SearchSpace,
   frets: Frets,
   grip: Grip,
   soundingMask: number,
+  limit: number,
 ): number {
+  const baseCost = getHandCost(grip) + getStrumCost(frets, grip, space.tones.strumStringCount);
+  if (baseCost >= limit) return Infinity;
   return (
-    getHandCost(frets, grip) +
-    getStrumCost(frets, grip, space.tones.strumStringCount) +
+    baseCost +
+    (hasSplitFingers(frets, grip) ? COSTS.splitFingers : 0) +
+    (hasDoubleStretch(frets, grip) ? COSTS.doubleStretch : 0) +
     getVoicingCost(frets, space) +
     countBits(space.tones.allowedMask & ~soundingMask) * COSTS.omittedTone
   );

@@ -27,12 +27,17 @@ function isMutedVariant(frets: Frets, original: Frets): boolean {
 }
 
 /** Keeps the easiest open and the easiest movable shape for each bass string. */
-function findCandidatesAtPosition(space: SearchSpace, lowestFret: number): Candidate[] {
+function findCandidatesAtPosition(
+  space: SearchSpace,
+  lowestFret: number,
+  limit: number,
+): Candidate[] {
   const easiestByFamily = new Map<string, Candidate>();
   visitShapes(space, lowestFret, (frets, soundingMask) => {
     const grip = findGrip(frets);
     if (!grip) return;
-    const difficulty = getDifficulty(space, frets, grip, soundingMask);
+    const difficulty = getDifficulty(space, frets, grip, soundingMask, limit);
+    if (difficulty >= limit) return;
     const family = `${getBassIndex(frets)} ${frets.includes(0) ? "open" : "movable"}`;
     if (difficulty < (easiestByFamily.get(family)?.difficulty ?? Infinity)) {
       easiestByFamily.set(family, { frets: [...frets], grip, difficulty });
@@ -58,7 +63,7 @@ function findEasiestShapes(
   for (let lowestFret = 0; lowestFret <= Math.min(MAX_POSITION, space.maxFret); lowestFret += 1) {
     const difficultyToBeat = candidates[shapeCount - 1]?.difficulty ?? Infinity;
     if (getPositionCost(lowestFret) >= difficultyToBeat) break;
-    candidates = [...candidates, ...findCandidatesAtPosition(space, lowestFret)]
+    candidates = [...candidates, ...findCandidatesAtPosition(space, lowestFret, difficultyToBeat)]
       .sort((a, b) => a.difficulty - b.difficulty)
       .filter(({ frets }, index, sorted) =>
         sorted.slice(0, index).every((easier) => !isMutedVariant(frets, easier.frets)),

@@ -25,8 +25,8 @@ function listFretOptions(space: SearchSpace, lowestFret: number, mask: number): 
  * Visits, depth first, each shape that sounds every essential tone and whose lowest fretted note is
  * `lowestFret` (0 for open strings only).
  *
- * Without a required bass, every string sounds. With one, the bass is on the first sounding string
- * and the only muted string between sounding ones is the one next to a fretted bass.
+ * Without a required bass, every string sounds. With one, the bass is on the first sounding string,
+ * and only the last string of the strum and the one next to a fretted bass can be muted.
  */
 export function visitShapes(space: SearchSpace, lowestFret: number, visit: ShapeVisitor): void {
   const { strings, tones } = space;
@@ -40,7 +40,7 @@ export function visitShapes(space: SearchSpace, lowestFret: number, visit: Shape
   function extendShape(index: number, mask: number, noteCount: number, upperCount: number): void {
     const missingCount = countBits(tones.essentialMask & ~mask);
     if (missingCount > endIndex - index || upperCount >= FINGER_COUNT) return;
-    const isComplete = missingCount === 0 && noteCount >= minSoundingCount;
+    const isComplete = missingCount === 0 && noteCount >= minSoundingCount && index >= endIndex - 1;
     if (isComplete && frets.includes(lowestFret)) visit(frets, mask);
     if (index === endIndex) return;
 
