@@ -139,8 +139,7 @@ pub async fn verify_code(
     security(("bearer" = [])),
     responses(
         (status = 204, description = "The session has ended"),
-        (status = 401, description = "The token is invalid", body = ErrorResponse),
-        (status = 503, description = "The database is unavailable", body = ErrorResponse),
+        Session,
     )
 )]
 #[delete("/auth/session")]
@@ -161,8 +160,7 @@ pub async fn delete_session(
     security(("bearer" = [])),
     responses(
         (status = 204, description = "The account, its songs, sessions and code are deleted"),
-        (status = 401, description = "The token is invalid", body = ErrorResponse),
-        (status = 503, description = "The database is unavailable", body = ErrorResponse),
+        Session,
     )
 )]
 #[delete("/account")]

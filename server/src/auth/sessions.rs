@@ -1,5 +1,7 @@
 //! Sessions and their bearer tokens, `<session id>.<256-bit secret in hex>`.
 
+use std::collections::BTreeMap;
+
 use actix_web::dev::Payload;
 use actix_web::http::header;
 use actix_web::{FromRequest, HttpRequest, web};
@@ -11,11 +13,13 @@ use futures_util::future::LocalBoxFuture;
 use hex::FromHex;
 use rand::TryRng;
 use rand::rngs::SysRng;
+use utoipa::openapi::{Content, Ref, RefOr, Response, ResponseBuilder, ResponsesBuilder};
+use utoipa::{IntoResponses, ToSchema};
 use uuid::Uuid;
 
 use super::hashing::{hash_session_secret, verify_session_secret};
 use crate::database::Database;
-use crate::error::ApiError;
+use crate::error::{ApiError, ErrorResponse};
 use crate::events::{Notification, publish_notification};
 use crate::schema::sessions;
 use crate::state::AppState;
@@ -50,6 +54,23 @@ impl FromRequest for Session {
                 .run(async |connection| authenticate_session(connection, id, &secret, now).await)
                 .await
         })
+    }
+}
+
+/// Documents the extractor's errors on each route that lists `Session` among its responses.
+impl IntoResponses for Session {
+    fn responses() -> BTreeMap<String, RefOr<Response>> {
+        let describe_error = |description| {
+            let content = Content::new(Some(Ref::from_schema_name(ErrorResponse::name())));
+            ResponseBuilder::new()
+                .description(description)
+                .content("application/json", content)
+        };
+        ResponsesBuilder::new()
+            .response("401", describe_error("The token is invalid"))
+            .response("503", describe_error("The database is unavailable"))
+            .build()
+            .into()
     }
 }
 

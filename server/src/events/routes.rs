@@ -26,9 +26,8 @@ pub fn configure_routes(routes: &mut web::ServiceConfig) {
     security(("bearer" = [])),
     responses(
         (status = 200, description = "Server-sent events", content_type = "text/event-stream", body = String),
-        (status = 401, description = "The token is invalid", body = ErrorResponse),
         (status = 429, description = "The account has 10 open streams", body = ErrorResponse),
-        (status = 503, description = "The database is unavailable", body = ErrorResponse),
+        Session,
     )
 )]
 #[get("/events")]

@@ -31,10 +31,9 @@ struct PushResponse {
     params(Cursor),
     responses(
         (status = 200, description = "A page of changes", body = PullResponse),
-        (status = 401, description = "The token is invalid", body = ErrorResponse),
         (status = 410, description = "The cursor precedes a purged tombstone: pull from 0. The body has `epoch`", body = ErrorResponse),
         (status = 422, description = "`since` or `baseline` is invalid", body = ErrorResponse),
-        (status = 503, description = "The database is unavailable", body = ErrorResponse),
+        Session,
     )
 )]
 #[get("/songs")]
@@ -65,10 +64,9 @@ pub async fn pull_songs(
     responses(
         (status = 200, description = "The song is merged", body = PushResponse),
         (status = 400, description = "The body is not well-formed JSON", body = ErrorResponse),
-        (status = 401, description = "The token is invalid", body = ErrorResponse),
         (status = 413, description = "The body exceeds 1 MiB", body = ErrorResponse),
         (status = 422, description = "A field is invalid, or the account holds 10,000 songs", body = ErrorResponse),
-        (status = 503, description = "The database is unavailable", body = ErrorResponse),
+        Session,
     )
 )]
 #[put("/songs/{id}")]
