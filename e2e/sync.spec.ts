@@ -16,6 +16,9 @@ import { SERVER_BUILD_TIMEOUT_MS, startSyncServer, type SyncServer } from "./sup
 const RECONNECT_TIMEOUT_MS = 60_000;
 const TIMED_EDIT_COUNT = 5;
 
+// Each test launches two apps and may then wait for RECONNECT_TIMEOUT_MS twice.
+test.describe.configure({ timeout: 300_000 });
+
 let server: SyncServer;
 
 test.beforeAll(async ({ baseURL }) => {

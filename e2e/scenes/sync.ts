@@ -99,7 +99,7 @@ const sendCode: Step = (page) => enterCode(page, "482913");
 
 const openSettings: Step = async (page) => {
   await openTab(page, "Settings");
-  await page.getByRole("button", { name: /^Subscription/ }).scrollIntoViewIfNeeded();
+  await page.getByRole("switch", { name: "Sync" }).evaluate((element) => element.scrollIntoView());
 };
 
 const openAccount: Step = async (page) => {

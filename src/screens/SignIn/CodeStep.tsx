@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Button, Notice, Screen, showToast } from "@/components/ui";
 import { useServices } from "@/hooks/useStores";
 import { CODE_LENGTH, extractCodeDigits, type Session } from "@/lib/sync";
-import { spacing } from "@/themes";
+import { spacing, useTheme } from "@/themes";
 
 import { CodeField } from "./CodeField";
 import { StepHeader } from "./StepHeader";
@@ -22,6 +22,7 @@ type CodeStepProps = {
 
 export function CodeStep({ email, onVerified, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation("sync");
+  const { colors } = useTheme();
   const { clipboard } = useServices();
   const { code, error, request, resendTime, changeCode, submitCode, resendCode } = useCodeEntry(
     email,
@@ -55,19 +56,24 @@ export function CodeStep({ email, onVerified, onBack }: CodeStepProps): ReactEle
           size="small"
           onPress={pasteCode}
         />
-        <Button
-          label={
-            secondsUntilResend > 0
-              ? t("signIn.resendCountdown", { count: secondsUntilResend })
-              : t("signIn.resend")
-          }
-          variant="secondary"
-          size="small"
-          disabled={secondsUntilResend > 0}
-          isLoading={request === "resend"}
-          onPress={resendCode}
-          style={styles.resend}
-        />
+        {secondsUntilResend > 0 ? (
+          <AppText
+            variant="control"
+            color={colors.secondaryText}
+            isCentered
+            style={styles.countdown}
+          >
+            {t("signIn.resendCountdown", { count: secondsUntilResend })}
+          </AppText>
+        ) : (
+          <Button
+            label={t("signIn.resend")}
+            variant="secondary"
+            size="small"
+            isLoading={request === "resend"}
+            onPress={resendCode}
+          />
+        )}
       </View>
       <AppText variant="secondary" isCentered>
         {t("signIn.codeHint")}
@@ -77,7 +83,13 @@ export function CodeStep({ email, onVerified, onBack }: CodeStepProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
-  // Wide enough for each label, so that the row does not shift as the countdown runs.
-  resend: { minWidth: 152 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+  },
+  // As wide as the button that replaces it, so that the row does not shift.
+  countdown: { minWidth: 148, fontVariant: ["tabular-nums"] },
 });

@@ -59,6 +59,7 @@ export function EmailStep({ initialEmail, onCodeSent, onBack }: EmailStepProps):
       <TextField
         label={t("signIn.emailLabel")}
         placeholder={t("signIn.emailPlaceholder")}
+        hint={t("signIn.emailHint")}
         value={text}
         error={isEmailInvalid ? t("errors.invalidEmail") : null}
         onChangeText={handleChangeText}

@@ -5,7 +5,7 @@ import { AppText, type Icon } from "@/components/ui";
 import { createThemedStyles, radii, spacing, useTheme } from "@/themes";
 
 /** On a shorter window the keyboard would cover the field, so the icon is left out. */
-const MIN_HEIGHT_FOR_ICON = 740;
+const MIN_HEIGHT_FOR_ICON = 800;
 
 type StepHeaderProps = { icon: Icon; title: string; children: ReactNode };
 
