@@ -6,7 +6,7 @@ import { formatHarteSymbol } from "./symbols";
 /**
  * - "exact": the parsed chord has the label's root, bass and notes.
  * - "conventional": it has the symbol's own quality, which is played without a tone that Harte
- *   syntax stacks: the third of an 11 chord, the eleventh of a 13 chord.
+ *   syntax stacks: the third of 11, the eleventh of 13, the fifth of 7♭13.
  */
 type Outcome = "exact" | "conventional" | "simplified" | "unreadable";
 

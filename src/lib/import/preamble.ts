@@ -4,6 +4,7 @@ import type { NumberedItem } from "./types";
 
 /** More lines of text than this before the music are a verse and not credits. */
 const MAX_PREAMBLE_LINE_COUNT = 3;
+const SITE_SUFFIX_PATTERN = / chords(?: by .*)?$/i;
 
 /**
  * A chart from a chord site opens with its title and credits as bare text. Turns the first such
@@ -33,7 +34,7 @@ export function readPreamble(items: readonly NumberedItem[]): readonly NumberedI
         : [item];
     }
     return [
-      { type: "field", name: "title", lineNumber, value: text },
+      { type: "field", name: "title", lineNumber, value: text.replace(SITE_SUFFIX_PATTERN, "") },
       { type: "notice", code: "titleFromFirstLine", lineNumber, text },
     ];
   });

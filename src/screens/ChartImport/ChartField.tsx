@@ -61,7 +61,7 @@ export function ChartField({ text, onChangeText, error }: ChartFieldProps): Reac
         autoCorrect={false}
         autoComplete="off"
         spellCheck={false}
-        style={{ height: height * FIELD_HEIGHT_RATIO }}
+        style={{ maxHeight: height * FIELD_HEIGHT_RATIO }}
       />
       <View style={styles.keys}>
         {SYMBOL_KEYS.map(({ name, glyph, text: symbolText }) => (

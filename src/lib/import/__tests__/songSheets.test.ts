@@ -13,6 +13,10 @@ describe("a chart from a chord site", () => {
     ]);
   });
 
+  test("gives its title without the site's suffix", () => {
+    expect(parseChart(CHORD_SITE_CHART, "english").title).toBe("Harbour Lights");
+  });
+
   test("gives its lyrics", () => {
     expect(readLyrics(CHORD_SITE_CHART)).toEqual([
       "",

@@ -1,6 +1,6 @@
 import { createFakeClipboard } from "@test/fakes/clipboard";
 import { choose, enterText, openSong, press } from "@test/interactions";
-import { renderApp, type RenderedApp } from "@test/renderApp";
+import { advanceTime, renderApp, type RenderedApp } from "@test/renderApp";
 import { createSong, toBars, toChords, toKey } from "@test/songs/createSong";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
@@ -37,7 +37,10 @@ describe("a new song", () => {
 
   test("is created with the chart's fields and opens in the editor", async () => {
     const app = await openImport();
-    await enterText("Chords", "{title: Paper Boats}\n{tempo: 84}\n{capo: 3}\n[G]Sail a[D]way");
+    await enterText(
+      "Chords",
+      "{title: Paper Boats}\n{tempo: 84}\n{key: G}\n{capo: 3}\n[G]Sail a[D]way",
+    );
     await press("Create song");
     expect(listSongs(app)).toMatchObject([
       {
@@ -58,6 +61,7 @@ describe("a new song", () => {
     await press("Key C major");
     await choose("D major");
     await press("Close");
+    await advanceTime(1000);
     await press("Create song");
     expect(listSongs(app).map(getSongKey)).toEqual([toKey("D")]);
     expect(listSongs(app).flatMap(listSongChords)).toEqual(toChords("D A"));
@@ -66,7 +70,7 @@ describe("a new song", () => {
   test("cannot be created in an unsupported meter", async () => {
     await openImport();
     await enterText("Chords", "{time: 12/8}\nC G");
-    expect(screen.getByText(/This chart is in 12\/8/)).toBeOnTheScreen();
+    expect(screen.getByText(/can't play 12\/8/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Create song" })).toBeDisabled();
   });
 
@@ -89,6 +93,14 @@ describe("a new song", () => {
       false,
     );
     expect(screen.getAllByRole("heading", { name: "Chorus" })).toHaveLength(1);
+  });
+
+  test("reads German note names on request", async () => {
+    const app = await openImport();
+    await enterText("Chords", "B H7");
+    fireEvent(screen.getByRole("switch", { name: "Read German note names" }), "valueChange", true);
+    await press("Create song");
+    expect(listSongs(app).flatMap(listSongChords)).toEqual(toChords("Bb B7"));
   });
 
   test("leads to the Paywall when limited mode already has its song", async () => {
@@ -159,6 +171,13 @@ describe("entering text", () => {
     await openImport({ services: { clipboard: createFakeClipboard(text) } });
     await press("Paste");
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test("Paste replaces an untouched example", async () => {
+    await openImport({ services: { clipboard: createFakeClipboard("F G") } });
+    await press("Use example: ChordPro");
+    await press("Paste");
+    expect(screen.getByLabelText("Chords")).toHaveDisplayValue("F G");
   });
 
   test("a symbol key inserts at the cursor", async () => {
