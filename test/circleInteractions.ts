@@ -6,6 +6,9 @@ import { advanceTime, renderApp, type RenderedApp } from "./renderApp";
 
 type Element = ReturnType<typeof screen.getByRole>;
 
+/** An open sheet hides the screen from queries, as it does from a screen reader. */
+const BEHIND_SHEETS = { includeHiddenElements: true };
+
 export async function renderCircle(
   options?: Parameters<typeof renderApp>[0],
 ): Promise<RenderedApp> {
@@ -16,9 +19,7 @@ export async function renderCircle(
 
 /** `name` is the start of the accessibility label, up to a comma: "A minor". */
 function getButton(groupLabel: string, name: string): Element {
-  return within(screen.getByLabelText(groupLabel)).getByRole("button", {
-    name: new RegExp(`^${name}(,|$)`),
-  });
+  return within(screen.getByLabelText(groupLabel)).getByLabelText(new RegExp(`^${name}(,|$)`));
 }
 
 export function getWedge(name: string): Element {
@@ -31,11 +32,11 @@ export function getChordButton(name: string): Element {
 
 /** The visible text of each chord button: its symbol, a space and its numeral. */
 export function listChordButtonTexts(): string[] {
-  return within(screen.getByLabelText("Chords"))
-    .getAllByRole("button")
+  return within(screen.getByLabelText("Chords", BEHIND_SHEETS))
+    .getAllByRole("button", BEHIND_SHEETS)
     .map((button) =>
       within(button)
-        .getAllByText(/./)
+        .getAllByText(/./, BEHIND_SHEETS)
         .map((text) => text.props.children)
         .join(" "),
     );

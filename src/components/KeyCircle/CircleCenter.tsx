@@ -14,6 +14,8 @@ type CircleCenterProps = {
   subtitle: string;
   spokenLabel: string;
   scale: number;
+  /** Hides the arrows that pass behind the text. */
+  isOpaque: boolean;
   onPress?: () => void;
 };
 
@@ -25,6 +27,7 @@ export function CircleCenter({
   subtitle,
   spokenLabel,
   scale,
+  isOpaque,
   onPress,
 }: CircleCenterProps): ReactElement {
   const { t } = useTranslation("circle");
@@ -32,9 +35,14 @@ export function CircleCenter({
   const diameter = 2 * RINGS.diminished.innerRadius * scale;
   const offset = (VIEW_BOX_SIZE * scale - diameter) / 2;
   const frame = [styles.center, { left: offset, top: offset, width: diameter, height: diameter }];
+  const backgroundColor = isOpaque ? colors.background : undefined;
   const content = (
     <View style={[styles.content, { width: TITLE_WIDTH * scale }]}>
-      <AppText variant="title" allowFontScaling={false} style={getScaledFont(19, scale)}>
+      <AppText
+        variant="title"
+        allowFontScaling={false}
+        style={[getScaledFont(19, scale), { backgroundColor }]}
+      >
         {title}
       </AppText>
       <AppText
@@ -43,7 +51,7 @@ export function CircleCenter({
         isCentered
         style={[
           getScaledFont(11.5, scale),
-          { width: SUBTITLE_WIDTH * scale, marginTop: 2 * scale },
+          { backgroundColor, maxWidth: SUBTITLE_WIDTH * scale, marginTop: 2 * scale },
         ]}
       >
         {subtitle}

@@ -17,8 +17,10 @@ import type { Wedge } from "./wedges";
 
 type PositionArrow = { from: CirclePosition; to: CirclePosition; isEmphasized: boolean };
 
+type ArrowLayerProps = { arrows: PositionArrow[]; color: string; width: number };
 type CircleDrawingProps = { size: number; wedges: Wedge[]; arrows: PositionArrow[] };
 
+const ARROW_OUTLINE_WIDTH = 1.5;
 const VIEW_BOX = `${-VIEW_BOX_SIZE / 2} ${-VIEW_BOX_SIZE / 2} ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`;
 const SUGGESTION_DOT_RADIUS = 2.75;
 const SUGGESTION_DOT_INSET = 8;
@@ -54,36 +56,48 @@ function WedgeShape({ wedge }: { wedge: Wedge }): ReactElement {
   );
 }
 
-function ArrowShape({ from, to, isEmphasized }: PositionArrow): ReactElement {
+/** The outlines separate the arrows from a solid wedge. They come first, so that none covers a head. */
+function ArrowLayer({ arrows, color, width }: ArrowLayerProps): ReactElement {
   const { colors } = useTheme();
-  const { shaft, head } = buildArrowPaths(from, to);
-  const color = isEmphasized ? colors.text : colors.secondaryText;
+  const paths = arrows.map(({ from, to }) => buildArrowPaths(from, to));
   return (
-    <G testID="circle-arrow" strokeLinecap="round" strokeLinejoin="round">
-      {/* The outline separates the arrow from a solid wedge and from the arrows beneath it. */}
-      <Path
-        d={shaft + head}
-        fill="none"
-        stroke={colors.background}
-        strokeWidth={isEmphasized ? 4.5 : 2.6}
-      />
-      <Path d={shaft} fill="none" stroke={color} strokeWidth={isEmphasized ? 2.25 : 1.1} />
-      <Path d={head} fill={color} stroke={color} strokeWidth={isEmphasized ? 1.5 : 0} />
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      {paths.map(({ shaft, head }, index) => (
+        <Path
+          key={index}
+          d={shaft + head}
+          stroke={colors.background}
+          strokeWidth={width + ARROW_OUTLINE_WIDTH}
+        />
+      ))}
+      {paths.map(({ shaft, head }, index) => (
+        <G key={index} testID="circle-arrow" stroke={color} strokeWidth={width}>
+          <Path d={shaft} />
+          <Path d={head} fill={color} />
+        </G>
+      ))}
     </G>
   );
 }
 
 /** The wedges and arrows, unrotated: index 0 is at the top. */
 export function CircleDrawing({ size, wedges, arrows }: CircleDrawingProps): ReactElement {
-  const layeredArrows = [...arrows].sort((a, b) => Number(a.isEmphasized) - Number(b.isEmphasized));
+  const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox={VIEW_BOX}>
       {wedges.map((wedge) => (
         <WedgeShape key={wedge.id} wedge={wedge} />
       ))}
-      {layeredArrows.map((arrow, index) => (
-        <ArrowShape key={index} {...arrow} />
-      ))}
+      <ArrowLayer
+        arrows={arrows.filter(({ isEmphasized }) => !isEmphasized)}
+        color={colors.secondaryText}
+        width={1.1}
+      />
+      <ArrowLayer
+        arrows={arrows.filter(({ isEmphasized }) => isEmphasized)}
+        color={colors.text}
+        width={2.2}
+      />
     </Svg>
   );
 }

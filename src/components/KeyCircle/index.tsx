@@ -119,6 +119,8 @@ export function KeyCircle({
     <GestureDetector gesture={gesture} touchAction={onRotate ? "none" : "auto"}>
       <View
         collapsable={false}
+        // A second finger ends the press on a wedge, so a slow start to a turn is no long press.
+        onStartShouldSetResponderCapture={({ nativeEvent }) => nativeEvent.touches.length > 1}
         accessible={isPicture}
         role={isPicture ? "img" : "group"}
         aria-label={isPicture ? t("circle.picture", { key: spokenKey }) : t("circle.name")}
@@ -177,6 +179,7 @@ export function KeyCircle({
           subtitle={subtitle}
           spokenLabel={spokenKey}
           scale={scale}
+          isOpaque={arrows.length > 0}
           onPress={onPressCenter}
         />
       </View>

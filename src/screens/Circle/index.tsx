@@ -53,7 +53,7 @@ export function CircleScreen(): ReactElement {
   const song = useOpenSong();
   const transposition = useCurrentTransposition();
   const notation = useNotation(key, transposition);
-  const { circleSize, isCompact } = useCircleLayout();
+  const { circleSize, pianoHeight, isCompact } = useCircleLayout();
 
   const [tapAction, setTapAction] = useState<(typeof TAP_ACTIONS)[number]>("pickKey");
   const [overlay, setOverlay] = useState<Overlay>("inKey");
@@ -197,7 +197,12 @@ export function CircleScreen(): ReactElement {
             />
           </View>
         )}
-        <MiniPiano notes={voicing?.notes ?? []} concertKey={key} chord={activeChord} height={48} />
+        <MiniPiano
+          notes={voicing?.notes ?? []}
+          concertKey={key}
+          chord={activeChord}
+          height={pianoHeight}
+        />
         {song ? (
           <OpenSongPreview
             song={song}

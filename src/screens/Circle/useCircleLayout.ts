@@ -6,14 +6,16 @@ import { sizes, spacing } from "@/themes";
 
 type CircleLayout = {
   circleSize: number;
+  pianoHeight: number;
   /** True when the screen has to scroll to show the song's preview. */
   isCompact: boolean;
 };
 
 /** The title bar, the overlay chips, the legend, the buttons, the piano and the preview. */
-const OTHER_CONTENT_HEIGHT = 356;
+const OTHER_CONTENT_HEIGHT = 343;
 const MIN_CIRCLE_SIZE = 340;
-const MAX_CIRCLE_SIZE = 560;
+const MIN_PIANO_HEIGHT = 48;
+const MAX_CIRCLE_SIZE = 640;
 /** The key signatures leave the square's sides almost empty, so it reaches into the gutters. */
 const GUTTER_OVERLAP = spacing.md;
 
@@ -24,5 +26,9 @@ export function useCircleLayout(): CircleLayout {
   const maxSize = Math.min(useContentWidth() + 2 * GUTTER_OVERLAP, MAX_CIRCLE_SIZE);
   const freeHeight = height - top - bottom - sizes.tabBar - OTHER_CONTENT_HEIGHT;
   const circleSize = Math.min(maxSize, Math.max(freeHeight, MIN_CIRCLE_SIZE));
-  return { circleSize, isCompact: circleSize > freeHeight + spacing.xl };
+  return {
+    circleSize,
+    pianoHeight: Math.max(MIN_PIANO_HEIGHT, circleSize / 8),
+    isCompact: circleSize > freeHeight + spacing.xl,
+  };
 }

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo } from "react";
 
 import { useAccessGate } from "@/hooks/useAccessGate";
 import { usePlaybackStore, useStores } from "@/hooks/useStores";
+import { findSoundingEvent } from "@/lib/audio";
 import { getNoteEvents, type NoteEvent, type Song } from "@/lib/song";
 
 type SongPreview = {
@@ -31,11 +32,9 @@ export function useSongPreview(song: Song | null): SongPreview {
       runIfAllowed({ type: "playFromCircleOrScales" }, () => playback.getState().previewSong(song));
   }
 
-  const soundingEvent = events.find(
-    ({ sectionId, barIndex, chordIndex }) =>
-      sectionId === position?.sectionId &&
-      barIndex === position.barIndex &&
-      chordIndex === position.chordIndex,
-  );
-  return { isPlaying, soundingEvent: soundingEvent ?? null, togglePlayback };
+  return {
+    isPlaying,
+    soundingEvent: position && findSoundingEvent(events, position),
+    togglePlayback,
+  };
 }

@@ -82,7 +82,7 @@ export function SongConnections({
       }
     >
       <ScrollView ref={scrollViewRef} contentContainerStyle={contentStyle}>
-        <View>
+        <View style={{ gap: spacing.xs, marginBottom: -spacing.sm }}>
           <AppText variant="detailTitle" role="heading">
             {t("title")}
           </AppText>

@@ -60,7 +60,7 @@ export function VoiceMoves({ moves }: { moves: readonly SpelledVoiceMove[] }): R
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  voices: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  voices: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.xs },
   voice: {
     flexGrow: 1,
     alignItems: "center",

@@ -71,17 +71,14 @@ export function OpenSongPreview({
       >
         <View style={styles.texts}>
           <View style={styles.titleLine}>
-            <AppText variant="control" numberOfLines={1} style={styles.title}>
-              {song.title}
-            </AppText>
-            <ChevronRight color={colors.secondaryText} size={sizes.smallIcon} />
+            <View style={styles.link}>
+              <AppText variant="control" numberOfLines={1} style={styles.title}>
+                {song.title}
+              </AppText>
+              <ChevronRight color={colors.secondaryText} size={sizes.smallIcon} />
+            </View>
             {hasChords && !isInOtherKey && (
-              <AppText
-                variant="secondary"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-                style={styles.status}
-              >
+              <AppText variant="secondary" numberOfLines={1}>
                 {addedLabel ? t("song.added", { chord: addedLabel.symbol }) : t("song.shortHint")}
               </AppText>
             )}
@@ -127,6 +124,7 @@ const styles = StyleSheet.create({
     minHeight: 66,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "flex-end",
     gap: spacing.sm,
@@ -140,9 +138,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
   },
   texts: { flex: 1, gap: 3 },
-  titleLine: { flexDirection: "row", alignItems: "center" },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    paddingRight: spacing.xs,
+  },
+  link: { maxWidth: "100%", flexDirection: "row", alignItems: "center" },
   title: { flexShrink: 1 },
-  status: { flexGrow: 1, flexShrink: 0, paddingHorizontal: spacing.xs, textAlign: "right" },
+
   hintIcon: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
