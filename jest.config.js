@@ -23,6 +23,13 @@ const sharedConfig = {
     // Jest resolves the icons to .mjs files, which it does not transform.
     "^lucide-react-native/icons/(.*)$":
       "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    // Metro compiles these from source. Jest would take CommonJS builds whose worklets differ.
+    "^@gorhom/bottom-sheet$": "<rootDir>/node_modules/@gorhom/bottom-sheet/src",
+    "^react-native-gesture-handler$": "<rootDir>/node_modules/react-native-gesture-handler/src",
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    "^react-native-gesture-handler/jest-utils$":
+      "<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils",
   },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join("|")}))`],
 };

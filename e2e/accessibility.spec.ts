@@ -3,6 +3,7 @@ import type axe from "axe-core";
 
 import { openScene } from "./support/app";
 import { loadScenes } from "./support/loadScenes";
+import { exposeReactProps } from "./support/reactProps";
 
 const MIN_TARGET_SIZE = 44;
 
@@ -21,18 +22,19 @@ async function findAxeViolations(page: Page): Promise<string[]> {
 }
 
 /** Switches are left out: a phone draws its own, with its own touch area. */
-function findSmallTargets(page: Page): Promise<string[]> {
+async function findSmallTargets(page: Page): Promise<string[]> {
+  await exposeReactProps(page);
   return page
     .getByRole("button")
     .or(page.getByRole("radio"))
     .or(page.getByRole("tab"))
     .evaluateAll(
       (elements: HTMLElement[], minSize) =>
-        elements
-          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
-          .map(
-            (element) => `${element.ariaLabel}: ${element.offsetWidth} × ${element.offsetHeight}`,
-          ),
+        elements.flatMap((element) => {
+          const hitSlop = Number(window.findReactProps(element, "hitSlop")?.hitSlop ?? 0);
+          const size = Math.min(element.offsetWidth, element.offsetHeight) + 2 * hitSlop;
+          return size < minSize ? [`${element.ariaLabel}: ${size}`] : [];
+        }),
       MIN_TARGET_SIZE,
     );
 }

@@ -1,7 +1,7 @@
 import { FAKE_BILLING_STORAGE_KEY, type FakeBillingState } from "@dev/fakeBillingState";
 
 import type { Song } from "@/lib/song";
-import { serializeRecord } from "@/stores/persistedRecord";
+import { serializeRecord } from "@/lib/sync";
 import { DEFAULT_SELECTION, type Selection, SELECTION_KEY } from "@/stores/selection";
 import { DEFAULT_SETTINGS, type Settings, SETTINGS_KEY } from "@/stores/settings";
 

@@ -10,3 +10,9 @@ configure({ asyncUtilTimeout: 10_000 });
 jest.mock("react-native-safe-area-context", () => {
   return jest.requireActual("react-native-safe-area-context/jest/mock").default;
 });
+
+// The test renderer has no native view handles, and the bottom sheet warns of that on every mount.
+const logWarning = console.warn;
+console.warn = (...values: unknown[]) => {
+  if (values[0] !== "Couldn't find the scrollable node handle id!") logWarning(...values);
+};

@@ -1,8 +1,7 @@
-import * as z from "zod/mini";
+import type * as z from "zod/mini";
 
+import { parseRecord, serializeRecord } from "@/lib/sync/storage";
 import type { SecureStorage } from "@/services/storage";
-
-const FORMAT_VERSION = 1;
 
 type PersistedRecord<Value> = {
   /** Resolves to null when the record is absent or invalid. Rejects when the storage fails. */
@@ -11,25 +10,12 @@ type PersistedRecord<Value> = {
   write(value: Value): Promise<void>;
 };
 
-export function serializeRecord(value: object): string {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...value });
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 /** One JSON object under `key`, stored with its `formatVersion` and validated on read. */
 export function createPersistedRecord<Value extends object>(
   storage: SecureStorage,
   key: string,
   schema: z.ZodMiniType<Value>,
 ): PersistedRecord<Value> {
-  const versionSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION) });
   let lastWrite: Promise<unknown> = Promise.resolve();
   let unreadableText: string | null = null;
 
@@ -43,12 +29,9 @@ export function createPersistedRecord<Value extends object>(
   return {
     async read() {
       const text = await storage.getItem(key);
-      if (text === null) return null;
-      const json = parseJson(text);
-      const result = schema.safeParse(json);
-      if (result.success && versionSchema.safeParse(json).success) return result.data;
-      unreadableText = text;
-      return null;
+      const value = parseRecord(text, schema);
+      unreadableText = value === null ? text : null;
+      return value;
     },
     write(value) {
       const write = lastWrite.then(() => writeValue(value));
@@ -57,3 +40,4 @@ export function createPersistedRecord<Value extends object>(
     },
   };
 }
+export { serializeRecord };

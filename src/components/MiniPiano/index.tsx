@@ -4,6 +4,7 @@ import { type DimensionValue, View } from "react-native";
 
 import { AppText } from "@/components/ui";
 import { useNotation } from "@/hooks/useNotation";
+import { isBlackKey } from "@/lib/instruments";
 import {
   type Chord,
   getHarmonicFunction,
@@ -17,7 +18,6 @@ import {
 } from "@/lib/theory";
 import { createThemedStyles, fonts, useTheme } from "@/themes";
 
-const BLACK_PITCH_CLASSES = [1, 3, 6, 8, 10];
 const BLACK_KEY_WIDTH = 0.66;
 const HIGHEST_MIDI = 72;
 
@@ -32,10 +32,6 @@ type MiniPianoProps = {
   lowestMidi?: 36 | 48;
   height?: number;
 };
-
-function isBlackKey(midi: number): boolean {
-  return BLACK_PITCH_CLASSES.includes(toPitchClass(midi));
-}
 
 function spellNote(midi: number, key: Key, chord: Chord | null): NoteName {
   const pitchClass = toPitchClass(midi);

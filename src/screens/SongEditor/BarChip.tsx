@@ -10,6 +10,7 @@ import type { Section } from "@/lib/song";
 import { createThemedStyles, radii, useTheme } from "@/themes";
 
 import type { OpenEditorSheet } from "./editorSheet";
+import { BAR_GAP, CHIP_HIT_SLOP, CHORD_GAP } from "./layoutBars";
 
 const INNER_RADIUS = 3;
 
@@ -55,6 +56,7 @@ export function BarChip({
     }),
     onPress: () => onOpenSheet({ type: "chord", position }),
     onLongPress: openBarMenu,
+    hitSlop: CHIP_HIT_SLOP,
     accessibilityActions: [{ name: "longpress", label: t("bar.actions") }],
     onAccessibilityAction: openBarMenu,
   };
@@ -98,6 +100,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   sounding: { backgroundColor: colors.primary },
-  joinsPrevious: { borderTopLeftRadius: INNER_RADIUS, borderBottomLeftRadius: INNER_RADIUS },
+  joinsPrevious: {
+    marginLeft: CHORD_GAP - BAR_GAP,
+    borderTopLeftRadius: INNER_RADIUS,
+    borderBottomLeftRadius: INNER_RADIUS,
+  },
   joinsNext: { borderTopRightRadius: INNER_RADIUS, borderBottomRightRadius: INNER_RADIUS },
 }));

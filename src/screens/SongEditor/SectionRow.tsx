@@ -13,7 +13,7 @@ import { sizes, spacing, useTheme } from "@/themes";
 import { BarChip } from "./BarChip";
 import type { BarsRow, EditorRow } from "./editorRows";
 import type { OpenEditorSheet } from "./editorSheet";
-import { BAR_GAP, CHORD_GAP } from "./layoutBars";
+import { BAR_GAP } from "./layoutBars";
 
 type SectionPartProps = { section: Section; onOpenSheet: OpenEditorSheet };
 
@@ -66,25 +66,21 @@ function Bars({
 }: SectionPartProps & BarsRow): ReactElement {
   return (
     <View style={styles.bars}>
-      {cells.map(({ barIndex, width, chordWidths }) => {
+      {cells.flatMap(({ barIndex, width, chordWidths }) => {
         const labels = labelsByBar[barIndex];
         if (!labels) return <AddBarSlot key={barIndex} section={section} width={width} />;
-        return (
-          <View key={barIndex} style={styles.bar}>
-            {(labels.length > 0 ? chordWidths : [width]).map((chipWidth, chordIndex) => (
-              <BarChip
-                key={chordIndex}
-                section={section}
-                barIndex={barIndex}
-                chordIndex={chordIndex}
-                chordCount={labels.length}
-                label={labels[chordIndex]}
-                width={chipWidth}
-                onOpenSheet={onOpenSheet}
-              />
-            ))}
-          </View>
-        );
+        return (labels.length > 0 ? chordWidths : [width]).map((chipWidth, chordIndex) => (
+          <BarChip
+            key={`${barIndex} ${chordIndex}`}
+            section={section}
+            barIndex={barIndex}
+            chordIndex={chordIndex}
+            chordCount={labels.length}
+            label={labels[chordIndex]}
+            width={chipWidth}
+            onOpenSheet={onOpenSheet}
+          />
+        ));
       })}
     </View>
   );
@@ -132,6 +128,5 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   bars: { flexDirection: "row", gap: BAR_GAP, paddingBottom: BAR_GAP },
-  bar: { flexDirection: "row", gap: CHORD_GAP },
   lyrics: { minHeight: sizes.touchTarget, justifyContent: "center", padding: spacing.xs },
 });

@@ -7,12 +7,12 @@ import { StyleSheet, View } from "react-native";
 import { SaveErrorNotice } from "@/components/SaveErrorNotice";
 import { AppText, Chip, ChipRow, Notice, Touchable } from "@/components/ui";
 import { useNotation } from "@/hooks/useNotation";
-import { useSettingsStore } from "@/hooks/useStores";
-import { hasChordShapes } from "@/lib/instruments";
 import { getSongKey, type Song } from "@/lib/song";
 import { sizes, spacing } from "@/themes";
 
 import type { OpenEditorSheet } from "./editorSheet";
+
+const LONG_TITLE_LENGTH = 36;
 
 type SongHeaderProps = { song: Song; isEditable: boolean; onOpenSheet: OpenEditorSheet };
 
@@ -20,7 +20,6 @@ export function SongHeader({ song, isEditable, onOpenSheet }: SongHeaderProps): 
   const { t } = useTranslation(["editor", "music"]);
   const navigation = useNavigation();
   const notation = useNotation(getSongKey(song), song.transposition);
-  const usesCapo = useSettingsStore((state) => hasChordShapes(state.instrument));
   const transpositionLabel = notation.formatTransposition(song.transposition);
   const hasChords = song.sections.some((section) => section.chordSlots.length > 0);
 
@@ -31,11 +30,11 @@ export function SongHeader({ song, isEditable, onOpenSheet }: SongHeaderProps): 
         onPress={() => onOpenSheet({ type: "title" })}
         style={styles.title}
       >
-        <AppText variant="detailTitle" numberOfLines={3}>
+        <AppText variant={song.title.length > LONG_TITLE_LENGTH ? "title" : "detailTitle"}>
           {song.title}
         </AppText>
       </Touchable>
-      <ChipRow>
+      <ChipRow wraps>
         <Chip
           prefix={t("music:key")}
           label={notation.fullKeyLabel}
@@ -52,18 +51,18 @@ export function SongHeader({ song, isEditable, onOpenSheet }: SongHeaderProps): 
           aria-label={t("meter.chipLabel", { timeSignature: song.timeSignature })}
           onPress={() => onOpenSheet({ type: "meter" })}
         />
+        {song.capoFret > 0 && (
+          <Chip
+            prefix={t("capo")}
+            label={String(song.capoFret)}
+            onPress={() => onOpenSheet({ type: "capo" })}
+          />
+        )}
         <Chip
           label={transpositionLabel}
           aria-label={`${t("music:transposition")} ${notation.speakAccidentals(transpositionLabel)}`}
           onPress={() => onOpenSheet({ type: "transposition" })}
         />
-        {(usesCapo || song.capoFret > 0) && (
-          <Chip
-            prefix={t("capo")}
-            label={song.capoFret > 0 ? String(song.capoFret) : t("noCapo")}
-            onPress={() => onOpenSheet({ type: "capo" })}
-          />
-        )}
       </ChipRow>
       <SaveErrorNotice />
       {!isEditable && (

@@ -1,7 +1,7 @@
 import type { ChordLabel, Notation } from "@/hooks/useNotation";
 import { getSectionBars, type Section, SONG_LIMITS } from "@/lib/song";
 
-import { type BarCell, layoutBars } from "./layoutBars";
+import { type BarCell, BARS_PER_ROW, layoutBars } from "./layoutBars";
 
 export type BarsRow = { cells: BarCell[]; labelsByBar: ChordLabel[][] };
 
@@ -22,7 +22,7 @@ function buildSectionRows(
   );
   // The add-bar button fills a gap in the last row; a full row would push it onto a row of its own.
   const hasAddButton =
-    isEditable && section.barCount < SONG_LIMITS.maxBars && section.barCount % 4 !== 0;
+    isEditable && section.barCount < SONG_LIMITS.maxBars && section.barCount % BARS_PER_ROW !== 0;
   const barRows = layoutBars(labelsByBar, section.barCount + Number(hasAddButton), rowWidth);
   const rows: EditorRow[] = [
     { type: "heading", key: section.id, section },

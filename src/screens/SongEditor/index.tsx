@@ -1,20 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import FileX from "lucide-react-native/icons/file-x";
-import Plus from "lucide-react-native/icons/plus";
-import Spline from "lucide-react-native/icons/spline";
 import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList } from "react-native";
 
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  Screen,
-  useContentInset,
-  useContentWidth,
-} from "@/components/ui";
+import { EmptyState, Screen, useContentInset, useContentWidth } from "@/components/ui";
 import { useAccessGate, useIsAllowed } from "@/hooks/useAccessGate";
 import { useNotation } from "@/hooks/useNotation";
 import { useSelectionStore, useSongsStore } from "@/hooks/useStores";
@@ -28,6 +19,7 @@ import type { EditorSheet } from "./editorSheet";
 import { EditorSheets } from "./EditorSheets";
 import { PlaybackBar } from "./PlaybackBar";
 import { SectionRow } from "./SectionRow";
+import { SongFooter } from "./SongFooter";
 import { SongHeader } from "./SongHeader";
 import { useFollowPlayback } from "./useFollowPlayback";
 
@@ -51,7 +43,6 @@ export function SongEditorScreen({
 }
 
 function SongEditor({ song }: { song: Song }): ReactElement {
-  const { t } = useTranslation("editor");
   const navigation = useNavigation();
   const songId = song.id;
   const runIfAllowed = useAccessGate();
@@ -98,21 +89,7 @@ function SongEditor({ song }: { song: Song }): ReactElement {
         ListHeaderComponent={
           <SongHeader song={song} isEditable={isEditable} onOpenSheet={openSheet} />
         }
-        ListFooterComponentStyle={styles.footer}
-        ListFooterComponent={
-          <ChipRow wraps>
-            <Chip
-              icon={Plus}
-              label={t("addSection")}
-              onPress={() => openSheet({ type: "addSection" })}
-            />
-            <Chip
-              icon={Spline}
-              label={t("connections")}
-              onPress={() => navigation.navigate("Connections", { songId })}
-            />
-          </ChipRow>
-        }
+        ListFooterComponent={<SongFooter song={song} onOpenSheet={openSheet} />}
       />
       <PlaybackBar song={song} />
       {sheet && (
@@ -126,5 +103,3 @@ function SongEditor({ song }: { song: Song }): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingTop: spacing.sm } });

@@ -4,7 +4,9 @@ import { sizes } from "@/themes/metrics";
 
 export const BAR_GAP = 6;
 export const CHORD_GAP = 2;
-const BARS_PER_ROW = 4;
+/** Lets a two-chord bar keep the column width of its neighbours on most phones. */
+export const CHIP_HIT_SLOP = 3;
+export const BARS_PER_ROW = 4;
 
 /** A bar, or the add-bar button when `barIndex` equals the section's bar count. */
 export type BarCell = { barIndex: number; width: number; chordWidths: number[] };
@@ -28,7 +30,9 @@ function shareWidth(totalWidth: number, minWidths: readonly number[]): number[] 
 }
 
 function getMinChordWidths(labels: readonly ChordLabel[]): number[] {
-  return labels.map((label) => Math.max(sizes.touchTarget, getMinChipWidth(label)));
+  return labels.map((label) =>
+    Math.max(sizes.touchTarget - 2 * CHIP_HIT_SLOP, getMinChipWidth(label)),
+  );
 }
 
 function getMinBarWidth(labels: readonly ChordLabel[] = []): number {

@@ -5,14 +5,26 @@ import { spacing } from "@/themes";
 
 import { AppText } from "../AppText";
 
-export function SectionLabel({ children }: { children: string }): ReactElement {
+type SectionLabelProps = {
+  children: string;
+  /** Follows the label and keeps its case, since "Am" and "AM" are different chords. */
+  symbol?: string;
+};
+
+export function SectionLabel({ children, symbol }: SectionLabelProps): ReactElement {
   return (
     <AppText variant="label" role="heading" style={styles.label}>
       {children}
+      {symbol && (
+        <AppText variant="label" style={styles.symbol}>
+          {` ${symbol}`}
+        </AppText>
+      )}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
+  symbol: { textTransform: "none" },
   label: { marginLeft: spacing.xs, marginTop: spacing.xs, marginBottom: -spacing.xs },
 });

@@ -1,13 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import {
-  type ReactElement,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useRef,
-} from "react";
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,7 +16,7 @@ import {
   SheetFooter,
   SheetHandle,
 } from "./SheetChrome";
-import { RegisterSheetContext } from "./SheetHost";
+import { useIsSheetCovered } from "./SheetHost";
 
 const MAX_FULL_HEIGHT = 820;
 
@@ -58,7 +51,7 @@ export function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const registerSheet = useContext(RegisterSheetContext);
+  const isCovered = useIsSheetCovered();
   const topInset = insets.top + spacing.md;
 
   function requestClose(): void {
@@ -67,7 +60,6 @@ export function SheetPanel({
     else sheetRef.current?.close();
   }
 
-  useEffect(registerSheet, [registerSheet]);
   useBackButton(requestClose);
 
   const defaultHeader = (
@@ -86,7 +78,7 @@ export function SheetPanel({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal
+      aria-hidden={isCovered}
       onAccessibilityEscape={requestClose}
       style={StyleSheet.absoluteFill}
     >

@@ -28,6 +28,7 @@ export function ChordSheet(props: BarSheetProps & { onOpenSheet: OpenEditorSheet
   const [isBassSheetOpen, setIsBassSheetOpen] = useState(false);
   const editing = useChordEditing(props);
   const { chord, selectChord } = editing;
+  const previousChord = editing.previousChords.at(-1);
   // In an empty slot, a root or a quality alone starts from the tonic chord.
   const baseChord: Chord = chord ?? { root: key.root, quality: "maj", bass: null };
   const writtenChord = toWrittenChord(baseChord, song.transposition);
@@ -69,7 +70,11 @@ export function ChordSheet(props: BarSheetProps & { onOpenSheet: OpenEditorSheet
       >
         <MiniPiano notes={editing.notes} concertKey={key} chord={chord} height={46} />
         <DiatonicChords song={song} chord={chord} onSelect={selectChord} />
+        <SectionLabel symbol={previousChord && notation.describeChord(previousChord).symbol}>
+          {t(previousChord ? "chord.suggestedAfter" : "chord.suggestedFirst")}
+        </SectionLabel>
         <ChordSuggestionRow
+          selectedChord={chord}
           previousChords={editing.previousChords}
           concertKey={key}
           transposition={song.transposition}
