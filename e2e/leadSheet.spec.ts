@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import { expect, type Page, test } from "@playwright/test";
 import { createSong } from "@test/songs/createSong";
 
+import { PAGE_MARGIN, PAPER_DIMENSIONS } from "@/lib/export";
 import { WEBKIT_PRINT_SCALE } from "@/lib/export/leadSheet/metrics";
 import type { Song } from "@/lib/song";
 
@@ -20,14 +21,17 @@ function createSongOfSections(barCounts: number[], bar: string): Song {
   return createSong(Object.fromEntries(charts));
 }
 
-/** Exports `song` with numerals, and returns the tab that the browser stand-in opens it in. */
+/** Exports `song` with numerals, and returns a tab that shows the exported HTML. */
 async function openLeadSheet(page: Page, song: Song): Promise<Page> {
   await launchApp(page, { songs: [song] });
   await openSong(page, song.title);
   await press(page, "Export");
   await press(page, "Roman numerals", "switch");
-  const [tab] = await Promise.all([page.waitForEvent("popup"), press(page, "Share PDF")]);
-  await tab.waitForLoadState();
+  const [popup] = await Promise.all([page.waitForEvent("popup"), press(page, "Share PDF")]);
+  await popup.waitForLoadState();
+  // The browser stand-in's own tab is busy with its print dialog.
+  const tab = await page.context().newPage();
+  await tab.setContent(await popup.content());
   return tab;
 }
 
@@ -66,6 +70,10 @@ test("a page break never falls inside a section's bars", async ({ page }) => {
 
 test("the widest chords stay inside their row", async ({ page }) => {
   const tab = await openLeadSheet(page, createSongOfSections([4], WIDEST_BAR));
+  // The narrowest printable area: A4 on iOS, in CSS pixels.
+  const printableWidth = (PAPER_DIMENSIONS.a4.width - 2 * PAGE_MARGIN) / 0.75 / WEBKIT_PRINT_SCALE;
+  await tab.setViewportSize({ width: Math.round(printableWidth), height: 800 });
+  await tab.emulateMedia({ media: "print" });
   const row = await tab.locator(".row").boundingBox();
   const lastBar = await tab.locator(".bar").last().boundingBox();
 

@@ -90,7 +90,7 @@ export function TemplatePickerScreen({ navigation }: TemplatePickerProps): React
             ))}
         </Fragment>
       ))}
-      {openSong && (
+      {openSong && !isKeySheetOpen && (
         <TemplateSheet
           song={openSong}
           onChangeKey={() => setIsKeySheetOpen(true)}

@@ -29,7 +29,7 @@ export function renderStyles(
   @bottom-right { content: counter(page); font: 8pt Sheet; }
 }
 @page :first { @bottom-right { content: none; } }
-@media screen { html { max-width: ${width}pt; margin: auto; padding: ${PAGE_MARGIN}pt; } }
+@media screen { html { width: ${width}pt; margin: auto; padding: ${PAGE_MARGIN}pt; } }
 
 * { box-sizing: border-box; margin: 0; }
 html { --ink: #000; --secondary: #57534e; --rule: #b8b3ae; -webkit-text-size-adjust: none; }

@@ -1,12 +1,12 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { TranspositionSheet } from "@/components/TranspositionSheet";
-import { ListGroup, ListRow, SectionLabel, SwitchRow } from "@/components/ui";
+import { ListGroup, ListRow, SectionLabel, SegmentedControl, SwitchRow } from "@/components/ui";
 import { useNotation } from "@/hooks/useNotation";
 import { useServices, useSettingsStore } from "@/hooks/useStores";
 import { hasChordShapes } from "@/lib/instruments";
 import { getSongKey, type Song } from "@/lib/song";
+import { TRANSPOSITIONS } from "@/lib/theory";
 
 import type { LeadSheetChoices } from "./useLeadSheetOptions";
 
@@ -21,26 +21,33 @@ export function LeadSheetControls({
   choices,
   onChange,
 }: LeadSheetControlsProps): ReactElement {
-  const { t } = useTranslation(["export", "instruments"]);
+  const { t } = useTranslation(["export", "music", "instruments"]);
   const paperSize = useServices().files.getPaperSize();
   const numbering = useSettingsStore((state) => state.numbering);
   const instrument = useSettingsStore((state) => state.instrument);
-  const { fullKeyLabel, formatTransposition } = useNotation(
+  const { fullKeyLabel, formatNote, formatTransposition, speakAccidentals } = useNotation(
     getSongKey(song),
     choices.transposition,
   );
-  const [isTranspositionSheetOpen, setIsTranspositionSheetOpen] = useState(false);
 
   return (
     <>
       <SectionLabel>{t("pdfOptions", { paperSize: t(`paperSizes.${paperSize}`) })}</SectionLabel>
+      <SegmentedControl
+        aria-label={t("music:transposition")}
+        choices={TRANSPOSITIONS.map((transposition) => ({
+          value: transposition,
+          label:
+            transposition === "concert"
+              ? formatTransposition(transposition)
+              : formatNote(transposition),
+          spokenLabel: speakAccidentals(formatTransposition(transposition)),
+        }))}
+        value={choices.transposition}
+        onChange={(transposition) => onChange({ ...choices, transposition })}
+      />
       <ListGroup>
-        <ListRow
-          title={t("writtenFor")}
-          subtitle={fullKeyLabel}
-          value={formatTransposition(choices.transposition)}
-          onPress={() => setIsTranspositionSheetOpen(true)}
-        />
+        <ListRow title={t("writtenKey")} value={fullKeyLabel} />
         <SwitchRow
           title={t(`numerals.${numbering}`)}
           isOn={choices.hasNumerals}
@@ -56,13 +63,6 @@ export function LeadSheetControls({
           />
         )}
       </ListGroup>
-      {isTranspositionSheetOpen && (
-        <TranspositionSheet
-          value={choices.transposition}
-          onSelect={(transposition) => onChange({ ...choices, transposition })}
-          onClose={() => setIsTranspositionSheetOpen(false)}
-        />
-      )}
     </>
   );
 }

@@ -56,6 +56,14 @@ test("a template's sheet shows each section", async () => {
   expect(screen.getByRole("heading", { name: "Bridge" })).toBeOnTheScreen();
 });
 
+test("a template's sheet returns in the key chosen from it", async () => {
+  await openTemplatePicker();
+  await press(/^Minor blues,/);
+  await press("Key, C minor");
+  await choose("F sharp minor");
+  expect(screen.getByRole("button", { name: "Key, F sharp minor" })).toBeOnTheScreen();
+});
+
 describe("a preview", () => {
   test("plays without storing a song", async () => {
     const { stores } = await openTemplatePicker();

@@ -1,4 +1,4 @@
-import { choose, openSong, press } from "@test/interactions";
+import { choose, openSong, press, selectSegment } from "@test/interactions";
 import { advanceTime, renderApp } from "@test/renderApp";
 import { createSong } from "@test/songs/createSong";
 import { readLeadSheetText } from "@test/songs/leadSheetText";
@@ -7,8 +7,6 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import type { Song } from "@/lib/song";
 import type { ExportedFile } from "@/services/files";
 import type { Settings } from "@/stores/settings";
-
-const SHEET_ANIMATION_MS = 2000;
 
 async function openExportSheet(
   song: Song = createSong("C | G7"),
@@ -81,8 +79,7 @@ describe("the lead sheet", () => {
   test("takes another transposition without editing the song", async () => {
     const song = createSong("C | G7");
     const { shareLeadSheet, stores } = await openExportSheet(song);
-    await press(/^Written for/);
-    await choose(/^E♭ instrument/);
+    await selectSegment("Transposition", "E♭");
     expect(await shareLeadSheet()).toContain("For E♭ instrument Verse 1 A E7");
     expect(stores.songs.getState().songs[song.id]).toEqual(song);
   });
@@ -121,8 +118,8 @@ describe("while a file is being created", () => {
     const { files, delayNextPdf } = await openExportSheet();
     const finishPdf = delayNextPdf();
     await press("Share PDF");
-    await press("Close");
-    await advanceTime(SHEET_ANIMATION_MS);
+    // The test renderer has no layout, so the sheet's closing animation never ends by itself.
+    fireEvent(screen.getByRole("heading", { name: "Export" }), "close");
     await finishPdf();
     expect(files.sharedFiles).toEqual([]);
   });
