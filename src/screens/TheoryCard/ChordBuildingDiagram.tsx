@@ -87,5 +87,5 @@ export function ChordBuildingDiagram(props: DiagramProps): ReactElement {
 const styles = StyleSheet.create({
   stack: { gap: spacing.xs },
   row: { flexDirection: "row" },
-  cell: { flex: 1, gap: spacing.sm, paddingHorizontal: 2 },
+  cell: { flex: 1, gap: spacing.sm, paddingHorizontal: 1.5 },
 });

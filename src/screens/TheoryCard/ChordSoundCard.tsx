@@ -1,29 +1,37 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type Chord, getChordDegree } from "@/lib/theory";
+import { type Chord, getChordDegree, spellChordRoot, toWrittenChord } from "@/lib/theory";
 
 import type { DiagramProps } from "./DiagramCard";
 import { SoundCard } from "./SoundCard";
 
 type ChordSoundCardProps = DiagramProps & {
-  /** A diatonic chord at concert pitch. */
+  /** At concert pitch. */
   chord: Chord;
+  /** The default describes the role of a diatonic chord's degree. */
+  description?: string;
   notes: readonly number[];
   playLabel: string;
   onPlay: () => void;
 };
 
-/** A SoundCard that names a chord and says what it does in the key. */
-export function ChordSoundCard(props: ChordSoundCardProps): ReactElement {
-  const { chord, concertKey, notation } = props;
+/** A SoundCard that names a chord in words. */
+export function ChordSoundCard({ description, ...props }: ChordSoundCardProps): ReactElement {
+  const { chord, concertKey, transposition, notation } = props;
   const { t } = useTranslation("theory");
   const { degree } = getChordDegree(chord, concertKey);
+  const writtenRoot = spellChordRoot(toWrittenChord(chord, transposition), notation.writtenKey);
+  const title = t("chordName", {
+    context: chord.quality,
+    root: notation.formatNote(writtenRoot),
+    symbol: notation.describeChord(chord).symbol,
+  });
   return (
     <SoundCard
       {...props}
-      title={notation.describeChord(chord).symbol}
-      description={t(`degreeRoles.${concertKey.mode}.${degree}`)}
+      title={title}
+      description={description ?? t(`degreeRoles.${concertKey.mode}.${degree}`)}
     />
   );
 }

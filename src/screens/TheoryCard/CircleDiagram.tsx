@@ -13,9 +13,10 @@ import {
   listScaleMidiNotes,
   rotateKeyScale,
 } from "@/lib/theoryCards";
-import { radii, spacing, useTheme } from "@/themes";
+import { spacing } from "@/themes";
 
 import { DiagramCard, type DiagramProps } from "./DiagramCard";
+import { LabelCell } from "./LabelCell";
 import { SoundCard } from "./SoundCard";
 import { useDiagramPlayback } from "./useDiagramPlayback";
 
@@ -29,7 +30,6 @@ type ScaleRowProps = {
 };
 
 function ScaleRow({ writtenKey, noteNames, changedIndex, notation }: ScaleRowProps): ReactElement {
-  const { colors, harmony } = useTheme();
   const spokenScale = `${notation.speakKey(writtenKey)}: ${noteNames.map(notation.speakNote).join(", ")}`;
   return (
     <View accessible role="img" aria-label={spokenScale} style={styles.scale}>
@@ -37,26 +37,13 @@ function ScaleRow({ writtenKey, noteNames, changedIndex, notation }: ScaleRowPro
         {notation.formatKey(writtenKey)} · {notation.formatKeySignature(writtenKey)}
       </AppText>
       <View style={styles.notes}>
-        {noteNames.map((noteName, index) => {
-          const isChanged = index === changedIndex;
-          return (
-            <View
-              key={noteName}
-              style={[
-                styles.note,
-                { backgroundColor: isChanged ? harmony.tonic.solid : colors.fill },
-              ]}
-            >
-              <AppText
-                variant="control"
-                color={isChanged ? harmony.tonic.onSolid : colors.text}
-                maxFontSizeMultiplier={1.2}
-              >
-                {notation.formatNote(noteName)}
-              </AppText>
-            </View>
-          );
-        })}
+        {noteNames.map((noteName, index) => (
+          <LabelCell
+            key={noteName}
+            label={notation.formatNote(noteName)}
+            isHighlighted={index === changedIndex}
+          />
+        ))}
       </View>
     </View>
   );
@@ -137,12 +124,4 @@ const styles = StyleSheet.create({
   scale: { gap: spacing.xs },
   scaleLabel: { marginLeft: spacing.xs },
   notes: { flexDirection: "row", gap: spacing.xs },
-  note: {
-    flex: 1,
-    height: 36,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.smallChip,
-    borderCurve: "continuous",
-  },
 });

@@ -19,10 +19,11 @@ import {
   type ProgressionId,
   getProgressionStep,
 } from "@/lib/theoryCards";
-import { spacing, useTheme } from "@/themes";
+import { spacing } from "@/themes";
 
+import { ChordSoundCard } from "./ChordSoundCard";
 import { DiagramCard, type DiagramProps } from "./DiagramCard";
-import { SoundCard } from "./SoundCard";
+import { LabelCell } from "./LabelCell";
 import { useDiagramPlayback } from "./useDiagramPlayback";
 
 /** The second row is a whole tone higher, a common move for a singer. */
@@ -78,24 +79,18 @@ function NumeralRow({
   activeIndex,
 }: NumeralRowProps): ReactElement {
   const { t } = useTranslation("settings");
-  const { colors } = useTheme();
   return (
-    <View accessible>
+    <View accessible style={styles.section}>
       <AppText variant="secondary" style={styles.rowLabel}>
         {t(`numbering.names.${numbering}`)}
       </AppText>
       <View style={styles.row}>
         {getProgressionChords(progressionId, concertKey).map((chord, index) => (
-          <AppText
+          <LabelCell
             key={index}
-            variant="chord"
-            color={index === activeIndex ? colors.text : colors.secondaryText}
-            allowFontScaling={false}
-            isCentered
-            style={styles.numeral}
-          >
-            {formatNumeral(chord, concertKey, numbering)}
-          </AppText>
+            label={formatNumeral(chord, concertKey, numbering)}
+            isHighlighted={index === activeIndex}
+          />
         ))}
       </View>
     </View>
@@ -164,11 +159,10 @@ export function NumbersDiagram({ concertKey, transposition }: DiagramProps): Rea
           />
         ))}
       </DiagramCard>
-      <SoundCard
+      <ChordSoundCard
         concertKey={shownKey}
         transposition={transposition}
         notation={notation}
-        title={notation.describeChord(activeStep.chord).symbol}
         description={t("numbers.inKey", { key: notation.keyLabel })}
         chord={activeStep.chord}
         notes={activeStep.voicing.notes}
@@ -183,5 +177,4 @@ const styles = StyleSheet.create({
   section: { gap: spacing.xs },
   rowLabel: { marginLeft: spacing.xs },
   row: { flexDirection: "row", gap: 6 },
-  numeral: { flex: 1, fontSize: 17 },
 });

@@ -22,7 +22,7 @@ import {
   PRIMARY_DEGREE_INDEXES,
   type TheoryCardId,
 } from "@/lib/theoryCards";
-import { fonts, spacing, useTheme } from "@/themes";
+import { fonts, useTheme } from "@/themes";
 
 const WIDTH = 140;
 const HEIGHT = 88;
@@ -223,7 +223,5 @@ const styles = StyleSheet.create({
     maxWidth: 1.5 * WIDTH,
     aspectRatio: WIDTH / HEIGHT,
     alignSelf: "center",
-    marginTop: spacing.xs,
-    marginBottom: spacing.md,
   },
 });

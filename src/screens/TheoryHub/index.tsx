@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SelectedKeyChip } from "@/components/SelectedKeyChip";
 import { AppText, Card, Screen, Touchable, useContentWidth } from "@/components/ui";
-import { THEORY_CARD_IDS } from "@/lib/theoryCards";
+import { THEORY_CARD_IDS, type TheoryCardId } from "@/lib/theoryCards";
 import type { TheoryStackParams } from "@/navigation/routes";
 import { spacing } from "@/themes";
 
@@ -20,34 +20,45 @@ export function TheoryHubScreen({
   const { t } = useTranslation("theory");
   const contentWidth = useContentWidth();
   const { fontScale } = useWindowDimensions();
-  const cardWidth =
-    fontScale >= SINGLE_COLUMN_FONT_SCALE
-      ? contentWidth
-      : Math.floor((contentWidth - spacing.md) / 2);
+  const columnWidth = Math.floor((contentWidth - spacing.md) / 2);
+
+  function renderCard(cardId: TheoryCardId, index: number): ReactElement {
+    const title = t(`${cardId}.title`);
+    const summary = t(`${cardId}.summary`);
+    const hasLargeText = fontScale >= SINGLE_COLUMN_FONT_SCALE;
+    // The last of an odd number of cards spans both columns, with its text beside its drawing.
+    const isSpanning = !hasLargeText && index % 2 === 0 && index === THEORY_CARD_IDS.length - 1;
+    return (
+      <Touchable
+        key={cardId}
+        aria-label={`${title}, ${summary}`}
+        onPress={() => navigation.navigate("TheoryCard", { cardId })}
+        style={{ width: hasLargeText || isSpanning ? contentWidth : columnWidth }}
+      >
+        <Card style={[styles.card, isSpanning && styles.spanningCard]}>
+          <View style={isSpanning && styles.half}>
+            <CardDrawing cardId={cardId} />
+          </View>
+          <View style={[styles.texts, isSpanning && styles.half]}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="secondary">{summary}</AppText>
+          </View>
+        </Card>
+      </Touchable>
+    );
+  }
 
   return (
     <Screen title={t("title")} actions={<SelectedKeyChip />}>
-      <View style={styles.grid}>
-        {THEORY_CARD_IDS.map((cardId) => (
-          <Touchable
-            key={cardId}
-            aria-label={`${t(`${cardId}.title`)}, ${t(`${cardId}.summary`)}`}
-            onPress={() => navigation.navigate("TheoryCard", { cardId })}
-            style={{ width: cardWidth }}
-          >
-            <Card style={styles.card}>
-              <CardDrawing cardId={cardId} />
-              <AppText variant="bodyStrong">{t(`${cardId}.title`)}</AppText>
-              <AppText variant="secondary">{t(`${cardId}.summary`)}</AppText>
-            </Card>
-          </Touchable>
-        ))}
-      </View>
+      <View style={styles.grid}>{THEORY_CARD_IDS.map(renderCard)}</View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  card: { flexGrow: 1, gap: 2, padding: spacing.gutter - 2 },
+  card: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter - 2 },
+  spanningCard: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  half: { flex: 1 },
+  texts: { gap: 2 },
 });
