@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { InitialState } from "@test/initialState";
 
-import { serializeRecord } from "@/stores/persistedRecord";
+import { serializeRecord } from "@/lib/sync";
 
 import { choose, openTab, press } from "../support/app";
 import type { Scene } from "../support/scene";

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/ui";
 import type { PurchaseOutcome } from "@/hooks/usePurchase";
-import type { Purchase } from "@/stores/entitlement";
 
-type PurchaseNoticeProps = { outcome: PurchaseOutcome; onRetry: (purchase: Purchase) => void };
+type PurchaseNoticeProps = { outcome: PurchaseOutcome; onRetry: () => void };
 
 export function PurchaseNotice({ outcome, onRetry }: PurchaseNoticeProps): ReactElement {
   const { t } = useTranslation(["paywall", "common"]);
@@ -18,7 +17,7 @@ export function PurchaseNotice({ outcome, onRetry }: PurchaseNoticeProps): React
     <Notice
       tone="error"
       message={message}
-      action={{ label: t("common:retry"), onPress: () => onRetry(outcome.purchase) }}
+      action={{ label: t("common:retry"), onPress: onRetry }}
     />
   );
 }

@@ -3,12 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, StyleSheet, View } from "react-native";
+import { Image, View } from "react-native";
 
 import { LegalLinks } from "@/components/LegalLinks";
 import { AppText, Card, ListGroup, ListRow, Screen, SectionLabel, Sheet } from "@/components/ui";
 import licences from "@/data/licences/licences.json";
-import { radii, spacing } from "@/themes";
+import { createThemedStyles, radii, spacing } from "@/themes";
 
 const LICENSED_ASSETS = ["font", "samples", "icons"] as const;
 
@@ -16,6 +16,7 @@ export function AboutScreen(): ReactElement {
   const { t } = useTranslation("settings");
   const navigation = useNavigation();
   const [openLicence, setOpenLicence] = useState<{ title: string; text: string } | null>(null);
+  const styles = useStyles();
   const version = Constants.expoConfig?.version;
 
   return (
@@ -68,9 +69,15 @@ export function AboutScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   appCard: { alignItems: "center", paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  appIcon: { width: 76, height: 76, borderRadius: radii.card },
+  appIcon: {
+    width: 76,
+    height: 76,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   appTitles: { alignItems: "center", marginTop: spacing.md },
   licenceText: { marginHorizontal: spacing.xs },
-});
+}));

@@ -12,7 +12,7 @@ import { type Level, LEVELS } from "@/stores/settings";
 import { spacing } from "@/themes";
 
 import { ScalePreview } from "./ScalePreview";
-import { StepLayout } from "./StepLayout";
+import { StepLayout, useIsShortWindow } from "./StepLayout";
 
 const C_MAJOR = createKey(0, "major");
 
@@ -24,6 +24,7 @@ const LEVEL_PREVIEWS: Record<Level, { numerals: string[]; scaleId: string }> = {
 
 function LevelPreview({ level }: { level: Level }): ReactElement {
   const { describeChord } = useNotation(C_MAJOR);
+  const isShortWindow = useIsShortWindow();
   const { numerals, scaleId } = LEVEL_PREVIEWS[level];
   return (
     <View style={styles.preview}>
@@ -32,7 +33,9 @@ function LevelPreview({ level }: { level: Level }): ReactElement {
           <ChordChip key={chord.root} label={describeChord(chord)} />
         ))}
       </View>
-      <ScalePreview scaleId={scaleId} labelMode={level === "advanced" ? "degrees" : "notes"} />
+      {!isShortWindow && (
+        <ScalePreview scaleId={scaleId} labelMode={level === "advanced" ? "degrees" : "notes"} />
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, ScrollView, View } from "react-native";
+import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from "react-native";
 
 import { AppText, useContentInset } from "@/components/ui";
 import { createThemedStyles, spacing, useTheme } from "@/themes";
@@ -13,10 +13,18 @@ type StepLayoutProps = {
   children: ReactNode;
 };
 
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** True on a small phone, where a step leaves out what would push its answers out of view. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+}
+
 export function StepLayout({ step, preview, children }: StepLayoutProps): ReactElement {
   const { t } = useTranslation("onboarding");
   const { colors } = useTheme();
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const title = t(`${step}.title`);
 
   // The focus stays on Continue, so a screen reader would not notice the new question.
@@ -28,7 +36,7 @@ export function StepLayout({ step, preview, children }: StepLayoutProps): ReactE
       contentContainerStyle={{ paddingHorizontal: useContentInset() }}
     >
       <View style={styles.titles}>
-        <AppText variant="pageTitle" role="heading">
+        <AppText variant={isShortWindow ? "detailTitle" : "pageTitle"} role="heading">
           {title}
         </AppText>
         <AppText color={colors.secondaryText}>{t(`${step}.subtitle`)}</AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { createThemedStyles, radii } from "@/themes";
+import { createThemedStyles, radii, sizes } from "@/themes";
 
 type StepProgressProps = { stepIndex: number; stepCount: number };
 
@@ -24,7 +24,7 @@ export function StepProgress({ stepIndex, stepCount }: StepProgressProps): React
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flex: 1, flexDirection: "row", gap: 6 },
+  row: { flex: 1, height: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: 6 },
   segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.border },
   reached: { backgroundColor: colors.primary },
 }));

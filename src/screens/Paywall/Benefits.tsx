@@ -21,7 +21,9 @@ export function Benefits(): ReactElement {
     <View style={styles.list}>
       {BENEFITS.map(({ id, BenefitIcon }) => (
         <View key={id} style={styles.row}>
-          <BenefitIcon color={colors.text} size={sizes.icon} />
+          <View>
+            <BenefitIcon color={colors.text} size={sizes.icon} />
+          </View>
           <AppText style={styles.text}>{t(`benefits.${id}`)}</AppText>
         </View>
       ))}

@@ -1,17 +1,22 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { KeyCircle } from "@/components/KeyCircle";
 import { useSelectionStore } from "@/hooks/useStores";
+import { spacing } from "@/themes";
 
 /** The approximate height of the rest of the Paywall, safe areas included. */
 const RESERVED_HEIGHT = 610;
-/** Below this the circle's labels cannot be read, and the plans need the room. */
+/** In a shorter window the circle would push Start trial out of view. */
+const MIN_WINDOW_HEIGHT = 640;
 const MIN_SIZE = 180;
 const MAX_SIZE = 340;
 
-export function CircleIllustration(): ReactElement | null {
+/** The circle, or in a short window a spacer that keeps the title clear of the close button. */
+export function CircleIllustration(): ReactElement {
   const concertKey = useSelectionStore((state) => state.key);
-  const size = Math.min(useWindowDimensions().height - RESERVED_HEIGHT, MAX_SIZE);
-  return size < MIN_SIZE ? null : <KeyCircle size={size} concertKey={concertKey} />;
+  const { height } = useWindowDimensions();
+  if (height < MIN_WINDOW_HEIGHT) return <View style={{ height: spacing.xl }} />;
+  const size = Math.max(MIN_SIZE, Math.min(height - RESERVED_HEIGHT, MAX_SIZE));
+  return <KeyCircle size={size} concertKey={concertKey} />;
 }

@@ -20,6 +20,14 @@ export function Offer({ onContinueLimited }: { onContinueLimited: () => void }):
   const plans = request.status === "loaded" ? request.plans : [];
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans[0];
 
+  function startSelectedPlan(): void {
+    if (selectedPlan) startPurchase({ type: "startTrial", planId: selectedPlan.id });
+  }
+
+  function restorePurchase(): void {
+    startPurchase({ type: "restore" });
+  }
+
   return (
     <View style={styles.offer}>
       {request.status === "loading" && <PlanPickerSkeleton />}
@@ -44,14 +52,19 @@ export function Offer({ onContinueLimited }: { onContinueLimited: () => void }):
           onSelect={setSelectedPlanId}
         />
       )}
-      {outcome && <PurchaseNotice outcome={outcome} onRetry={startPurchase} />}
+      {outcome && (
+        <PurchaseNotice
+          outcome={outcome}
+          onRetry={outcome.purchase.type === "restore" ? restorePurchase : startSelectedPlan}
+        />
+      )}
       {selectedPlan && (
         <>
           <Button
             label={t(selectedPlan.trialDays > 0 ? "startTrial" : "subscribe")}
             isLoading={pendingPurchase?.type === "startTrial"}
             disabled={pendingPurchase?.type === "restore"}
-            onPress={() => startPurchase({ type: "startTrial", planId: selectedPlan.id })}
+            onPress={startSelectedPlan}
           />
           <AppText variant="secondary" isCentered>
             {describePlan(selectedPlan, t).terms}
@@ -65,7 +78,7 @@ export function Offer({ onContinueLimited }: { onContinueLimited: () => void }):
           size="small"
           isLoading={pendingPurchase?.type === "restore"}
           disabled={pendingPurchase?.type === "startTrial"}
-          onPress={() => startPurchase({ type: "restore" })}
+          onPress={restorePurchase}
         />
         <Button
           label={t("continueLimited")}
