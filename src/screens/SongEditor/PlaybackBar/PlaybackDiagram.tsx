@@ -59,7 +59,11 @@ export function PlaybackDiagram({
           height={isCompact ? COMPACT_PIANO_HEIGHT : PIANO_HEIGHT}
         />
       </View>
-      {shapeChord && <ChordShapePreview chord={shapeChord} song={song} />}
+      {hasShapes && shapeChord && (
+        <View style={styles.shape}>
+          <ChordShapePreview chord={shapeChord} song={song} />
+        </View>
+      )}
     </View>
   );
 }
@@ -67,4 +71,6 @@ export function PlaybackDiagram({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   piano: { flex: 1 },
+  // Fixed, so that the piano keeps its width as the captions change.
+  shape: { width: 92 },
 });

@@ -11,6 +11,7 @@ import type { Chord } from "@/lib/theory";
 import { useTheme } from "@/themes";
 
 const MAX_FONT_SCALE = 1.3;
+const EN_SPACE = "\u2002";
 
 type PlaybackStatusProps = { song: Song; position: ChordPosition | null; chord: Chord | null };
 
@@ -75,7 +76,7 @@ export function PlaybackStatus(props: PlaybackStatusProps): ReactElement {
             color={colors.secondaryText}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {` ${numeral}`}
+            {EN_SPACE + numeral}
           </AppText>
         )}
       </AppText>

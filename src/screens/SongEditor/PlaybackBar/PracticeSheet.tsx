@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import {
   Chip,
@@ -26,16 +27,18 @@ function LoopRangeChips({ song }: { song: Song }): ReactElement {
   const setPracticeOptions = usePlaybackStore((state) => state.setPracticeOptions);
   const ranges = [{ id: null, name: t("wholeSong") }, ...song.sections];
   return (
-    <ChipRow>
-      {ranges.map(({ id, name }) => (
-        <Chip
-          key={id ?? "song"}
-          label={name}
-          isSelected={id === loopSectionId}
-          onPress={() => setPracticeOptions({ loopSectionId: id })}
-        />
-      ))}
-    </ChipRow>
+    <View role="radiogroup" aria-label={t("practice.loop")}>
+      <ChipRow>
+        {ranges.map(({ id, name }) => (
+          <Chip
+            key={id ?? "song"}
+            label={name}
+            isSelected={id === loopSectionId}
+            onPress={() => setPracticeOptions({ loopSectionId: id })}
+          />
+        ))}
+      </ChipRow>
+    </View>
   );
 }
 
