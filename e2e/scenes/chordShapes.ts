@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createSong, toKey } from "@test/songs/createSong";
 
-import { openSong, press } from "../support/app";
+import { openSong, press, waitForStableLayout } from "../support/app";
 import type { Scene } from "../support/scene";
 
 const SONG = createSong("Eb | Cm7 | Ab | Bb7 | Gm | Eb/G", { key: toKey("Eb") });
@@ -9,16 +9,15 @@ const SONG_WITH_CAPO = { ...SONG, capoFret: 3 };
 
 async function openCapoSheet(page: Page): Promise<void> {
   await openSong(page, SONG.title);
-  await press(page, /^Capo /);
+  await press(page, /^Capo/);
 }
 
 async function openChordShapes(page: Page): Promise<void> {
   await openSong(page, SONG.title);
   await press(page, /^Verse bar 1:/);
-  await page
-    .getByRole("button", { name: / shape: / })
-    .first()
-    .scrollIntoViewIfNeeded();
+  await waitForStableLayout(page);
+  await page.getByRole("radiogroup", { name: "Root" }).hover();
+  await page.mouse.wheel(0, 2000);
 }
 
 export const scenes: Scene[] = [

@@ -8,7 +8,7 @@ import {
   type StringInstrument,
   type Tuning,
 } from "@/lib/instruments";
-import { serializeRecord } from "@/stores/persistedRecord";
+import { serializeRecord } from "@/lib/sync";
 import { TUNINGS_KEY } from "@/stores/tunings";
 
 export const PRESET_TUNINGS = INSTRUMENTS.flatMap(listPresetTunings);

@@ -25,6 +25,8 @@ type MarkerPaint = { fill: string; stroke: string; strokeWidth: number; text: st
 
 const SHAPE_CANVAS_SCALE = 1.6;
 const HALO_SCALE = 1.4;
+/** Moves the two triangles, by a share of the size, so that their tips stay inside their cells. */
+const SHAPE_OFFSETS: Partial<Record<ScaleNote["degree"], number>> = { 3: 0.1, 6: -0.1 };
 
 function getMarkerPaint(
   note: ScaleNote,
@@ -62,13 +64,14 @@ export const NoteMarker = memo(function NoteMarker({
   const isRoot = note.degree === 1;
   const canvasSize = size * SHAPE_CANVAS_SCALE;
   const haloSize = size * HALO_SCALE;
+  const top = theme.usesShapes ? size * (SHAPE_OFFSETS[note.degree] ?? 0) : 0;
   const fontSize = Math.max(9, Math.round(size * 0.4));
 
   return (
     <View
       style={[
         styles.marker,
-        { width: size, height: size },
+        { top, width: size, height: size },
         emphasis === "sounding" && styles.sounding,
       ]}
     >

@@ -1,5 +1,5 @@
-import { choose, openSong, press } from "@test/interactions";
-import { type RenderedApp, renderApp } from "@test/renderApp";
+import { renderEditor } from "@test/editor";
+import { choose, press } from "@test/interactions";
 import { createSong, toKey } from "@test/songs/createSong";
 import { screen } from "@testing-library/react-native";
 
@@ -7,17 +7,16 @@ import type { Song } from "@/lib/song";
 
 const SONG_IN_B_FLAT = createSong("Bb | Eb | F | Gm", { key: toKey("Bb") });
 
-async function renderCapoSheet(song: Song): Promise<RenderedApp> {
-  const app = await renderApp({ songs: [song] });
-  await openSong(song.title);
-  await press(/^Capo /);
+async function renderCapoSheet(song: Song) {
+  const app = await renderEditor(song);
+  await press(/^Capo/);
   return app;
 }
 
 it("applies the suggested capo", async () => {
-  const { stores } = await renderCapoSheet(SONG_IN_B_FLAT);
+  const { getSong } = await renderCapoSheet(SONG_IN_B_FLAT);
   await press("Use capo 3");
-  expect(stores.songs.getState().songs[SONG_IN_B_FLAT.id]?.capoFret).toBe(3);
+  expect(getSong()?.capoFret).toBe(3);
 });
 
 it("shows the shapes that the chosen capo gives", async () => {
