@@ -21,12 +21,12 @@ async function findAxeViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Switches are left out: a phone draws its own, with its own touch area. */
 async function findSmallTargets(page: Page): Promise<string[]> {
   await exposeReactProps(page);
   return page
     .getByRole("button")
     .or(page.getByRole("radio"))
+    .or(page.getByRole("switch"))
     .or(page.getByRole("tab"))
     .evaluateAll(
       (elements: HTMLElement[], minSize) =>

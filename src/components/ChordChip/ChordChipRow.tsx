@@ -19,7 +19,8 @@ export function ChordChipRow({ items, width }: ChordChipRowProps): ReactElement 
   const minWidth = Math.max(sizes.touchTarget, ...items.map(({ label }) => getMinChipWidth(label)));
   const maxColumnCount = Math.max(1, Math.floor(availableWidth / (minWidth + spacing.xs)));
   const columnCount = Math.ceil(items.length / Math.ceil(items.length / maxColumnCount));
-  const chipWidth = Math.floor(availableWidth / columnCount - spacing.xs);
+  // Rounded down, so that floating-point error cannot wrap the last chip.
+  const chipWidth = Math.floor((10 * availableWidth) / columnCount) / 10 - spacing.xs;
   return (
     <View style={styles.row}>
       {items.map((item, index) => (

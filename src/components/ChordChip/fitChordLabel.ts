@@ -2,6 +2,7 @@ import type { ChordLabel } from "@/hooks/useNotation";
 import { estimateTextWidth, textStyles } from "@/themes";
 
 const HORIZONTAL_PADDING = 6;
+const SHAPE_WIDTH = 11;
 const MIN_READABLE_SYMBOL_SIZE = 13;
 const MIN_SINGLE_LINE_SYMBOL_SIZE = 11;
 const MIN_READABLE_NUMERAL_SIZE = 10;
@@ -20,6 +21,7 @@ export function fitChordLabel(
   { symbol, numeral }: ChordLabel,
   chipWidth: number,
   fontScale: number,
+  hasShape: boolean,
 ): FittedLabel {
   const getFittingSize = (text: string): number =>
     (chipWidth - HORIZONTAL_PADDING) / estimateTextWidth(text);
@@ -27,9 +29,13 @@ export function fitChordLabel(
     getFittingSize(symbol) < MIN_SINGLE_LINE_SYMBOL_SIZE ? symbol.split(/(?=\/[A-H])/) : [symbol];
   const maxSymbolSize =
     (textStyles.chord.fontSize * fontScale) / (symbolLines.length > 1 ? 1.5 : 1);
+  const numeralWidth = chipWidth - HORIZONTAL_PADDING - (hasShape ? SHAPE_WIDTH : 0);
   return {
     symbolLines,
     symbolSize: Math.min(maxSymbolSize, ...symbolLines.map(getFittingSize)),
-    numeralSize: Math.min(textStyles.numeral.fontSize * fontScale, getFittingSize(numeral)),
+    numeralSize: Math.min(
+      textStyles.numeral.fontSize * fontScale,
+      numeralWidth / estimateTextWidth(numeral),
+    ),
   };
 }

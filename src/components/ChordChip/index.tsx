@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText, Touchable, type TouchableProps } from "@/components/ui";
 import type { ChordLabel } from "@/hooks/useNotation";
-import { maxFontScales, radii, spacing, useTheme } from "@/themes";
+import { maxFontScales, radii, useTheme } from "@/themes";
 
 import { FunctionShape } from "../DegreeShape";
 import { fitChordLabel } from "./fitChordLabel";
@@ -37,6 +37,7 @@ export function ChordChip({
     label,
     width ?? measuredWidth,
     fontScale,
+    usesShapes,
   );
   const { text, tint, solid, onSolid } = harmony[label.harmonicFunction];
   const accentColor = isActive ? onSolid : text;
@@ -70,20 +71,20 @@ export function ChordChip({
           {line}
         </AppText>
       ))}
-      <AppText
-        variant="numeral"
-        color={accentColor}
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={{ fontSize: numeralSize, lineHeight: 15 * fontScale }}
-      >
-        {label.numeral}
-      </AppText>
-      {usesShapes && (
-        <View style={styles.shape}>
+      <View style={styles.numeralRow}>
+        {usesShapes && (
           <FunctionShape harmonicFunction={label.harmonicFunction} color={accentColor} />
-        </View>
-      )}
+        )}
+        <AppText
+          variant="numeral"
+          color={accentColor}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={{ fontSize: numeralSize, lineHeight: 15 * fontScale }}
+        >
+          {label.numeral}
+        </AppText>
+      </View>
       {children}
     </Touchable>
   );
@@ -100,5 +101,5 @@ const styles = StyleSheet.create({
   },
   flexible: { flex: 1 },
   inert: { pointerEvents: "none" },
-  shape: { position: "absolute", top: spacing.xs, right: spacing.xs + 1 },
+  numeralRow: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

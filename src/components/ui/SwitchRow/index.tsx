@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
-
-import { useTheme } from "@/themes";
 
 import { haptics } from "../haptics";
 import type { Icon } from "../icon";
 import { ListRow } from "../ListRow";
+import { Switch } from "../Switch";
 
 type SwitchRowProps = {
   title: string;
@@ -19,7 +17,6 @@ type SwitchRowProps = {
 };
 
 export function SwitchRow({ isOn, onChange, disabled, ...rowProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
@@ -28,8 +25,6 @@ export function SwitchRow({ isOn, onChange, disabled, ...rowProps }: SwitchRowPr
           aria-label={rowProps.title}
           value={isOn}
           disabled={disabled}
-          trackColor={{ false: colors.strongBorder, true: colors.switchTrack }}
-          thumbColor={colors.switchThumb}
           onValueChange={(nextIsOn) => {
             haptics.playSelection();
             onChange(nextIsOn);
