@@ -12,11 +12,11 @@ const NOTATIONS = [
 const OVERLAYS = ["In key", "Borrowed", "Dominants", "Related keys", "Path"];
 
 const ROOTS = "C Db D Eb E F Gb G Ab A Bb B".split(" ");
-/** Its path marks every wedge, and two neighbouring diminished cells. */
+/** Its path marks every wedge, and numbers both rings and two neighbouring diminished cells. */
 const song = createSong({
   Major: ROOTS.join("|"),
   Minor: ROOTS.map((root) => `${root}m`).join("|"),
-  Diminished: "Bdim | F#dim",
+  Ending: "C | G#m | C | G#m | Bdim | F#dim",
 });
 
 test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: "reduce" } });

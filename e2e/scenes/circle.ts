@@ -78,7 +78,7 @@ export const scenes: Scene[] = [
     press(page, "E flat major"),
   ),
   createCircleScene("circle-convert", withOpenSong(popSong), async (page) => {
-    await press(page, "C minor");
+    await press(page, /^C minor/);
     await press(page, "Move song to C minor");
   }),
   createCircleScene("circle-next", withOpenSong(popSong), (page) => choose(page, "Next")),

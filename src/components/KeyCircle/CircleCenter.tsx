@@ -16,6 +16,8 @@ type CircleCenterProps = {
   scale: number;
   /** Hides the arrows that pass behind the text. */
   isOpaque: boolean;
+  /** Leaves room for a diminished cell beside the title. */
+  isNarrow: boolean;
   onPress?: () => void;
 };
 
@@ -28,6 +30,7 @@ export function CircleCenter({
   spokenLabel,
   scale,
   isOpaque,
+  isNarrow,
   onPress,
 }: CircleCenterProps): ReactElement {
   const { t } = useTranslation("circle");
@@ -41,7 +44,7 @@ export function CircleCenter({
       <AppText
         variant="title"
         allowFontScaling={false}
-        style={[getScaledFont(19, scale), { backgroundColor }]}
+        style={[getScaledFont(isNarrow ? 16 : 19, scale), { backgroundColor }]}
       >
         {title}
       </AppText>

@@ -11,7 +11,7 @@ const END_DEPTH = 10;
 /** Separates the two opposite arrows between neighbours on one ring. */
 const DIRECTION_OFFSET = 6;
 /** The radius of a curved arrow's control points, inside the rings and outside the centre label. */
-const CONTROL_RADIUS = 50;
+const CONTROL_RADIUS = 60;
 
 /** The radius within `ring` that is nearest to `radius`. */
 function clampToRing(radius: number, ring: CircleRing): number {

@@ -11,9 +11,7 @@ import {
   type ChordPair,
   formatAccidental,
   getDiatonicChords,
-  getKeyAtIndex,
   getKeyPosition,
-  getKeySignature,
   isSamePosition,
   type Key,
   rotateKeyToIndex,
@@ -29,16 +27,11 @@ import { CircleItem } from "./CircleItem";
 import { getMiddleRadius, RINGS, SIGNATURE_RADIUS, VIEW_BOX_SIZE } from "./geometry";
 import { useCircleRotation } from "./useCircleRotation";
 import { getScaledFont, WedgeLabel } from "./WedgeLabel";
-import {
-  CIRCLE_INDEXES,
-  type CircleMark,
-  getWrittenPosition,
-  listWedges,
-  type Wedge,
-} from "./wedges";
+import { type CircleMark, getWrittenPosition, listWedges, type Wedge } from "./wedges";
 
+export { buildPathMarks } from "./pathMarks";
 export type { CircleMark, Wedge } from "./wedges";
-type CircleArrow = ChordPair & { isEmphasized: boolean };
+export type CircleArrow = ChordPair & { isEmphasized: boolean };
 
 /** Every key and chord that the circle takes or reports is at concert pitch. */
 type KeyCircleProps = {
@@ -62,8 +55,7 @@ type KeyCircleProps = {
 
 const SIGNATURE_SIZE = 18;
 
-function formatSignature(key: Key): string {
-  const signature = getKeySignature(key);
+function formatSignature(signature: number): string {
   return signature === 0 ? "♮" : `${Math.abs(signature)}${formatAccidental(Math.sign(signature))}`;
 }
 
@@ -84,6 +76,7 @@ export function KeyCircle({
   const { colors } = useTheme();
   const notation = useNotation(concertKey, transposition);
   const { writtenKey } = notation;
+  const topIndex = getKeyPosition(writtenKey).index;
   const scale = size / VIEW_BOX_SIZE;
   const wedges = listWedges({ notation, transposition, marks, suggestedChords, activeChord });
   const positionArrows = arrows
@@ -95,7 +88,7 @@ export function KeyCircle({
     .filter(({ from, to }) => !isSamePosition(from, to));
 
   const { rotation, gesture } = useCircleRotation({
-    index: getKeyPosition(writtenKey).index,
+    index: topIndex,
     size,
     onRotate:
       onRotate &&
@@ -114,6 +107,9 @@ export function KeyCircle({
       : t("circle.sounds", { tonic: notation.formatNote(spellTonic(concertKey)) });
   const spokenKey = `${notation.speakKey(writtenKey)}, ${notation.speakAccidentals(subtitle)}`;
   const isPicture = !getWedgeProps;
+  const hasSideCell = wedges.some(
+    ({ position }) => position.ring === "diminished" && position.index !== topIndex,
+  );
 
   return (
     <GestureDetector gesture={gesture} touchAction={onRotate ? "none" : "auto"}>
@@ -128,26 +124,30 @@ export function KeyCircle({
       >
         <Animated.View style={turningStyle}>
           <CircleDrawing size={size} wedges={wedges} arrows={positionArrows} />
-          {CIRCLE_INDEXES.map((index) => (
-            <CircleItem
-              key={index}
-              index={index}
-              radius={SIGNATURE_RADIUS}
-              width={SIGNATURE_SIZE}
-              height={SIGNATURE_SIZE}
-              scale={scale}
-              uprightStyle={uprightStyle}
-            >
-              <AppText
-                variant="caption"
-                color={colors.secondaryText}
-                allowFontScaling={false}
-                style={getScaledFont(10.5, scale)}
-              >
-                {formatSignature(getKeyAtIndex(index, "major", writtenKey))}
-              </AppText>
-            </CircleItem>
-          ))}
+          {wedges.map(
+            ({ position: { ring, index }, signature }) =>
+              ring === "major" &&
+              signature !== null && (
+                <CircleItem
+                  key={index}
+                  index={index}
+                  radius={SIGNATURE_RADIUS}
+                  width={SIGNATURE_SIZE}
+                  height={SIGNATURE_SIZE}
+                  scale={scale}
+                  uprightStyle={uprightStyle}
+                >
+                  <AppText
+                    variant="caption"
+                    color={colors.secondaryText}
+                    allowFontScaling={false}
+                    style={getScaledFont(10.5, scale)}
+                  >
+                    {formatSignature(signature)}
+                  </AppText>
+                </CircleItem>
+              ),
+          )}
           {wedges.map((wedge) => {
             const { ring, index } = wedge.position;
             return (
@@ -179,6 +179,7 @@ export function KeyCircle({
           subtitle={subtitle}
           spokenLabel={spokenKey}
           scale={scale}
+          isNarrow={hasSideCell}
           isOpaque={arrows.length > 0}
           onPress={onPressCenter}
         />

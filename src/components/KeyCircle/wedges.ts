@@ -6,10 +6,13 @@ import {
   formatQuality,
   getChordPosition,
   getKeyAtIndex,
+  getKeySignature,
   getPositionTriad,
   type HarmonicFunction,
   isSamePosition,
   type Key,
+  listEnharmonicKeys,
+  spellChordRoot,
   spellTonic,
   toConcertChord,
   toConcertKey,
@@ -39,6 +42,8 @@ export type Wedge = {
   chord: Chord;
   /** Null for a diminished cell. */
   key: Key | null;
+  /** Sharps (positive) or flats of the written key. Null where the title names no key, as G♯ does. */
+  signature: number | null;
   title: string;
   spokenLabel: string;
   /** Null for a wedge without a mark. */
@@ -73,6 +78,24 @@ function getSpanDegrees(position: CirclePosition, positions: readonly CirclePosi
   return hasNeighbor ? STEP_DEGREES : DIMINISHED_SPAN_DEGREES;
 }
 
+/** A marked wedge is titled as a chord of `selectedKey`, so its key takes that spelling if it can. */
+function getWedgeKey(
+  position: CirclePosition,
+  selectedKey: Key,
+  isMarked: boolean,
+): { writtenKey: Key | null; signature: number | null } {
+  if (position.ring === "diminished") return { writtenKey: null, signature: null };
+  const usualKey = getKeyAtIndex(position.index, position.ring, selectedKey);
+  const rootName = spellChordRoot(getPositionTriad(position), selectedKey);
+  const titledKey = isMarked
+    ? listEnharmonicKeys(usualKey).find((key) => spellTonic(key) === rootName)
+    : usualKey;
+  return {
+    writtenKey: titledKey ?? usualKey,
+    signature: titledKey ? getKeySignature(titledKey) : null,
+  };
+}
+
 /** The 24 key wedges, then a cell for each diminished chord that is marked or active. */
 export function listWedges(options: WedgeOptions): Wedge[] {
   const { notation, transposition, suggestedChords, activeChord } = options;
@@ -89,15 +112,19 @@ export function listWedges(options: WedgeOptions): Wedge[] {
   return positions.map((position) => {
     const { ring, index } = position;
     const triad = toConcertChord(getPositionTriad(position), transposition);
-    const writtenKey =
-      ring === "diminished" ? null : getKeyAtIndex(index, ring, notation.writtenKey);
     const mark: CircleMark | undefined = marks.find(({ chord }) => isAtPosition(chord, position));
+    const { writtenKey, signature } = getWedgeKey(
+      position,
+      notation.writtenKey,
+      mark !== undefined,
+    );
     const wedge = {
       id: `${ring}-${index}`,
       position,
       spanDegrees: getSpanDegrees(position, positions),
       chord: mark?.chord ?? triad,
       key: writtenKey && toConcertKey(writtenKey, transposition),
+      signature,
       isActive: activeChord !== null && isAtPosition(activeChord, position),
       isSuggested: suggestedChords.some((chord) => isAtPosition(chord, position)),
     };

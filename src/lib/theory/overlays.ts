@@ -57,6 +57,14 @@ export function listDistinctChords(chords: readonly Chord[]): Chord[] {
   return distinctChords;
 }
 
+/** Omits each chord that equals the one before it. */
+export function removeRepeatedChords(chords: readonly Chord[]): Chord[] {
+  return chords.filter((chord, index) => {
+    const previousChord = chords[index - 1];
+    return !previousChord || !isSameChord(previousChord, chord);
+  });
+}
+
 /** Each move between two positions of the circle once, in order of first occurrence. */
 export function listDistinctMoves(chords: readonly Chord[]): ChordPair[] {
   const movesByPositions = new Map<string, ChordPair>();

@@ -21,11 +21,9 @@ import { useSelectionStore, useSettingsStore } from "@/hooks/useStores";
 import { getSongKey, listSongChords } from "@/lib/song";
 import {
   type ChordSize,
-  getChordPosition,
   getParallelKey,
   isSameChord,
   isSameKey,
-  isSamePosition,
   type Key,
   suggestNextChords,
   voiceChord,
@@ -35,7 +33,12 @@ import { spacing } from "@/themes";
 import { CircleControls } from "./CircleControls";
 import { CircleOptionsSheet } from "./CircleOptionsSheet";
 import { NoSongHint, OpenSongPreview } from "./OpenSongPreview";
-import { buildOverlayContent, type Overlay, OVERLAYS_BY_LEVEL } from "./overlayContent";
+import {
+  buildArrows,
+  buildOverlayContent,
+  type Overlay,
+  OVERLAYS_BY_LEVEL,
+} from "./overlayContent";
 import { OverlayLegend } from "./OverlayLegend";
 import { useChordActions } from "./useChordActions";
 import { useChordAdditions } from "./useChordAdditions";
@@ -75,7 +78,7 @@ export function CircleScreen(): ReactElement {
   const suggestedChords = suggestNextChords(previousChords, key);
   const hasSuggestionMarks =
     overlay === "next" || (overlay === "inKey" && previousChords.length > 0);
-  const { buttons, marks, moves } = buildOverlayContent(overlay, {
+  const content = buildOverlayContent(overlay, {
     key,
     transposition,
     chordSize,
@@ -85,17 +88,9 @@ export function CircleScreen(): ReactElement {
     notation,
     t,
   });
-  const activeChord = soundingEvent?.chord ?? selectedChord ?? buttons[0]?.chord ?? null;
+  const { buttons, marks, initialChord = buttons[0]?.chord } = content;
+  const activeChord = soundingEvent?.chord ?? selectedChord ?? initialChord ?? null;
   const voicing = soundingEvent?.voicing ?? (activeChord && voiceChord(activeChord, null));
-  const arrows = moves.map((move) => ({
-    ...move,
-    isEmphasized:
-      activeChord !== null &&
-      isSamePosition(
-        getChordPosition(overlay === "next" ? move.to : move.from),
-        getChordPosition(activeChord),
-      ),
-  }));
   const explanation =
     buttons.length === 0
       ? t("overlays.path.empty")
@@ -147,7 +142,7 @@ export function CircleScreen(): ReactElement {
             marks={marks}
             activeChord={activeChord}
             suggestedChords={hasSuggestionMarks ? suggestedChords : []}
-            arrows={arrows}
+            arrows={buildArrows(content, activeChord)}
             getWedgeProps={getWedgeProps}
             onPressCenter={() => setOpenSheet("key")}
             onRotate={selectKey}

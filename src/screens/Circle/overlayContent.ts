@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 
-import type { CircleMark } from "@/components/KeyCircle";
+import { buildPathMarks, type CircleArrow, type CircleMark } from "@/components/KeyCircle";
 import type { ChordLabel, Notation } from "@/hooks/useNotation";
 import {
   type Chord,
@@ -8,12 +8,15 @@ import {
   type ChordSize,
   formatQuality,
   getBorrowedChords,
+  getChordPosition,
   getDiatonicChords,
   getDominantResolutions,
   getRelatedKeys,
+  isSamePosition,
   type Key,
   listDistinctChords,
   listDistinctMoves,
+  removeRepeatedChords,
   spellTonic,
   toConcertChord,
   type Transposition,
@@ -29,7 +32,15 @@ export const OVERLAYS_BY_LEVEL: Record<Level, readonly Overlay[]> = {
 };
 
 type ChordButton = { chord: Chord; label: ChordLabel };
-type OverlayContent = { buttons: ChordButton[]; marks: CircleMark[]; moves: ChordPair[] };
+type OverlayContent = {
+  buttons: ChordButton[];
+  marks: CircleMark[];
+  moves: ChordPair[];
+  /** The end of a move that has to be the active chord for its arrow to stand out. */
+  emphasizedEnd?: keyof ChordPair;
+  /** The active chord until one is played. The default is the first button's. */
+  initialChord?: Chord;
+};
 
 /** Keys and chords are at concert pitch. */
 type OverlayContext = {
@@ -43,6 +54,8 @@ type OverlayContext = {
   notation: Notation;
   t: TFunction<"circle">;
 };
+
+const PATH_LENGTH = 6;
 
 function toButtons(chords: readonly Chord[], notation: Notation): ChordButton[] {
   return chords.map((chord) => ({ chord, label: notation.describeChord(chord) }));
@@ -91,7 +104,12 @@ function buildDominants({ key, notation, t }: OverlayContext): OverlayContent {
     caption: notation.describeChord(chord).numeral,
     spokenLabel: label.spokenLabel,
   }));
-  return { buttons, marks: [...dominantMarks, ...moves.map(({ to }) => ({ chord: to }))], moves };
+  return {
+    buttons,
+    marks: [...dominantMarks, ...moves.map(({ to }) => ({ chord: to }))],
+    moves,
+    emphasizedEnd: "from",
+  };
 }
 
 function buildRelatedKeys({
@@ -122,14 +140,18 @@ function buildRelatedKeys({
   return content;
 }
 
-function buildPath({ songChords, notation, t }: OverlayContext): OverlayContent {
-  const buttons = toButtons(listDistinctChords(songChords), notation);
-  const marks = buttons.map(({ chord, label }, index) => ({
-    chord,
-    badge: String(index + 1),
-    spokenLabel: t("spokenStep", { number: index + 1, chord: label.spokenLabel }),
-  }));
-  return { buttons, marks, moves: listDistinctMoves(songChords) };
+/** Colours every chord of the song, and numbers the last few: arrows for all would hide the labels. */
+function buildPath({ songChords, notation }: OverlayContext): OverlayContent {
+  const pathChords = removeRepeatedChords(songChords).slice(-PATH_LENGTH);
+  return {
+    buttons: toButtons(pathChords, notation),
+    marks: [
+      ...buildPathMarks(pathChords),
+      ...listDistinctChords(songChords).map((chord) => ({ chord })),
+    ],
+    moves: listDistinctMoves(pathChords),
+    initialChord: pathChords.at(-1),
+  };
 }
 
 const OVERLAY_BUILDERS: Record<Overlay, (context: OverlayContext) => OverlayContent> = {
@@ -144,4 +166,17 @@ const OVERLAY_BUILDERS: Record<Overlay, (context: OverlayContext) => OverlayCont
 /** What `overlay` shows: the buttons under the circle, and the marks and arrows on it. */
 export function buildOverlayContent(overlay: Overlay, context: OverlayContext): OverlayContent {
   return OVERLAY_BUILDERS[overlay](context);
+}
+
+export function buildArrows(
+  { moves, emphasizedEnd = "to" }: OverlayContent,
+  activeChord: Chord | null,
+): CircleArrow[] {
+  const activePosition = activeChord && getChordPosition(activeChord);
+  return moves.map((move) => ({
+    ...move,
+    isEmphasized:
+      activePosition !== null &&
+      isSamePosition(getChordPosition(move[emphasizedEnd]), activePosition),
+  }));
 }

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { KeyCircle } from "@/components/KeyCircle";
+import { buildPathMarks, KeyCircle } from "@/components/KeyCircle";
 import {
   AppText,
   Chip,
@@ -24,12 +24,13 @@ import { spacing } from "@/themes";
 
 import { ConnectionCard } from "./ConnectionCard";
 import { ConnectionList } from "./ConnectionList";
-import { buildStepMarks } from "./stepMarks";
 import { StepStrip } from "./StepStrip";
 import { useStepCursor } from "./useStepCursor";
 
 type SongConnectionsProps = { song: Song; initialSectionId?: string; onBack: () => void };
 
+/** Arrows join this many chords around the current one; more would hide the labels. */
+const NEARBY_CHORD_COUNT = 8;
 const MIN_CIRCLE_SIZE = 312;
 /** The share of the window's height that leaves the current change in view under the circle. */
 const CIRCLE_HEIGHT_RATIO = 0.4;
@@ -55,6 +56,11 @@ export function SongConnections({
 
   const { section, steps, stepIndex, isPlaying } = cursor;
   const chords = steps.map(({ chord }) => chord);
+  const firstNearbyIndex = Math.max(
+    0,
+    Math.min(stepIndex - NEARBY_CHORD_COUNT / 2, chords.length - NEARBY_CHORD_COUNT),
+  );
+  const nearbyChords = chords.slice(firstNearbyIndex, firstNearbyIndex + NEARBY_CHORD_COUNT);
   const connections = listChordConnections(steps, key);
   // The change into the current chord. The first chord has none, and shows the change out of it.
   const connection = connections[Math.max(0, stepIndex - 1)];
@@ -105,9 +111,12 @@ export function SongConnections({
               size={circleSize}
               concertKey={key}
               transposition={song.transposition}
-              marks={buildStepMarks(steps, stepIndex)}
+              marks={buildPathMarks(chords, stepIndex)}
               arrows={[
-                ...listDistinctMoves(chords).map((move) => ({ ...move, isEmphasized: false })),
+                ...listDistinctMoves(nearbyChords).map((move) => ({
+                  ...move,
+                  isEmphasized: false,
+                })),
                 { from: connection.from.chord, to: connection.to.chord, isEmphasized: true },
               ]}
             />

@@ -7,6 +7,7 @@ import {
   getRelatedKeys,
   listDistinctChords,
   listDistinctMoves,
+  removeRepeatedChords,
 } from "..";
 
 function toPairs(text: string): ChordPair[] {
@@ -49,6 +50,10 @@ it.each([
 
 it("lists each chord once, in order of first occurrence", () => {
   expect(listDistinctChords(toChords("C G C G7 Am"))).toEqual(toChords("C G G7 Am"));
+});
+
+it("removes a chord's immediate repeats only", () => {
+  expect(removeRepeatedChords(toChords("C C C7 G C"))).toEqual(toChords("C C7 G C"));
 });
 
 it("lists each move once, without the changes that stay on one wedge", () => {

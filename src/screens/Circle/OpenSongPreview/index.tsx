@@ -113,7 +113,7 @@ export function NoSongHint(): ReactElement {
       </View>
       <View style={styles.texts}>
         <AppText variant="control">{t("song.noSongTitle")}</AppText>
-        <AppText variant="secondary">{t("song.noSongHint")}</AppText>
+        <AppText variant="secondary">{t("song.hint")}</AppText>
       </View>
     </Card>
   );

@@ -1,18 +1,16 @@
-import type { CircleMark } from "@/components/KeyCircle";
-import { getChordPosition, isSamePosition, type ProgressionStep } from "@/lib/theory";
+import { type Chord, getChordPosition, isSamePosition } from "@/lib/theory";
+
+import type { CircleMark } from "./wedges";
 
 /** A badge holds two one-digit numbers, or one longer number. */
 const MAX_BADGE_LENGTH = 3;
 
 /**
- * Numbers the wedges of `steps`. A wedge that the path visits more often than its badge can hold
- * shows its next visit, counted from `activeIndex`, so the numbers ahead can always be followed.
+ * Numbers the wedges of `chords` in order. A wedge that the path visits more often than its badge
+ * can hold shows its next visit from `activeIndex`, so the numbers ahead can always be followed.
  */
-export function buildStepMarks(
-  steps: readonly ProgressionStep[],
-  activeIndex: number,
-): CircleMark[] {
-  const visits = steps.map(({ chord }, index) => ({
+export function buildPathMarks(chords: readonly Chord[], activeIndex = 0): CircleMark[] {
+  const visits = chords.map((chord, index) => ({
     chord,
     number: index + 1,
     position: getChordPosition(chord),
