@@ -26,7 +26,7 @@ function isMutedVariant(frets: Frets, original: Frets): boolean {
   );
 }
 
-/** Keeps the easiest open and the easiest movable shape for each bass string. */
+/** The easiest open and the easiest movable shape on each bass string, if easier than `limit`. */
 function findCandidatesAtPosition(
   space: SearchSpace,
   lowestFret: number,
@@ -36,10 +36,10 @@ function findCandidatesAtPosition(
   visitShapes(space, lowestFret, (frets, soundingMask) => {
     const grip = findGrip(frets);
     if (!grip) return;
-    const difficulty = getDifficulty(space, frets, grip, soundingMask, limit);
-    if (difficulty >= limit) return;
     const family = `${getBassIndex(frets)} ${frets.includes(0) ? "open" : "movable"}`;
-    if (difficulty < (easiestByFamily.get(family)?.difficulty ?? Infinity)) {
+    const familyLimit = easiestByFamily.get(family)?.difficulty ?? limit;
+    const difficulty = getDifficulty(space, frets, grip, soundingMask, familyLimit);
+    if (difficulty < familyLimit) {
       easiestByFamily.set(family, { frets: [...frets], grip, difficulty });
     }
   });

@@ -4,6 +4,8 @@ import type { Frets, SearchSpace } from "./types";
 
 /** The largest distance in frets between two fretted notes of a shape. */
 const MAX_SPAN = 3;
+/** Further up the neck, open strings rank too low to be worth searching. */
+const MAX_POSITION_WITH_OPEN_STRINGS = 5;
 const MIN_SOUNDING_COUNT = 4;
 
 /** `frets` is reused between calls: copy it to keep it. */
@@ -11,7 +13,7 @@ type ShapeVisitor = (frets: Frets, soundingMask: number) => void;
 
 /** For each string, the open and fretted notes within reach that belong to `mask`. */
 function listFretOptions(space: SearchSpace, lowestFret: number, mask: number): number[][] {
-  const reachableFrets = [0];
+  const reachableFrets = lowestFret <= MAX_POSITION_WITH_OPEN_STRINGS ? [0] : [];
   if (lowestFret > 0) {
     const highestFret = Math.min(lowestFret + MAX_SPAN, space.maxFret);
     for (let fret = lowestFret; fret <= highestFret; fret += 1) reachableFrets.push(fret);
