@@ -1,7 +1,7 @@
 import type { Bar } from "@/lib/song";
 
 import { type BarContext, readBar, readCell } from "./readBar";
-import type { BarLineToken, CellToken, ChartNotice, Token } from "./types";
+import type { CellToken, ChartNotice, Token } from "./types";
 
 type WriterOptions = Omit<BarContext, "report"> & {
   /** False where the chart's only bar lines are repeat signs: each chord is then one bar. */
@@ -46,13 +46,6 @@ export class BarWriter {
 
   /** A repeat does not reach across sections. */
   endSection(): void {
-    if (this.openRepeatLineNumber !== null) {
-      this.options.notices.push({
-        code: "unclosedRepeat",
-        lineNumber: this.openRepeatLineNumber,
-        text: "|:",
-      });
-    }
     this.startRepeat(null);
   }
 
@@ -61,7 +54,7 @@ export class BarWriter {
     const isBarred = this.options.hasPlainBarLines && tokens.some(({ type }) => type === "barLine");
     let cells: CellToken[] = [];
     let countStartIndex = this.bars.length;
-    let previousBarLine: BarLineToken | null = null;
+    let isAfterBarLine = false;
 
     const flushCells = (isEnclosed: boolean): void => {
       if (isBarred) this.writeBar(cells, isEnclosed);
@@ -74,23 +67,17 @@ export class BarWriter {
       const neighbours = [tokens[index - 1], tokens[index + 1]];
       switch (token.type) {
         case "barLine":
-          if (
-            tokens[index - 1] === previousBarLine &&
-            isBarred &&
-            !token.isDouble &&
-            !previousBarLine?.isDouble
-          ) {
+          if (isBarred && isSingleBarLine(token) && isSingleBarLine(tokens[index - 1]))
             this.writeBlankBar();
-          }
-          flushCells(previousBarLine !== null);
+          flushCells(isAfterBarLine);
           if (token.closesRepeat) this.closeRepeat(findRepeatCount(neighbours));
           if (token.opensRepeat) this.startRepeat(lineNumber);
-          previousBarLine = token;
+          isAfterBarLine = true;
           break;
         case "repeatCount":
           if (neighbours.some(isClosingRepeat)) break;
           flushCells(false);
-          this.appendCopies(this.bars.slice(countStartIndex), token.count - 1);
+          this.repeatBarsFrom(countStartIndex, token.count);
           countStartIndex = this.bars.length;
           break;
         case "ending":
@@ -144,7 +131,21 @@ export class BarWriter {
     return true;
   }
 
+  private repeatBarsFrom(startIndex: number, playCount: number): void {
+    const bars = this.bars.slice(startIndex);
+    if (bars.length === 0) this.context.report({ code: "skippedText", text: `x${playCount}` });
+    this.appendCopies(bars, playCount - 1);
+  }
+
+  /** `lineNumber` is that of an opening sign. Reports an earlier sign that was never closed. */
   private startRepeat(lineNumber: number | null): void {
+    if (this.openRepeatLineNumber !== null) {
+      this.options.notices.push({
+        code: "unclosedRepeat",
+        lineNumber: this.openRepeatLineNumber,
+        text: "|:",
+      });
+    }
     this.repeatStartIndex = this.bars.length;
     this.openRepeatLineNumber = lineNumber;
     this.endingStartIndex = null;
@@ -165,8 +166,13 @@ export class BarWriter {
       this.appendCopies([...this.barsBeforeEnding, ...ending], playCount - 2);
       this.appendCopies(this.barsBeforeEnding, 1);
     }
+    this.openRepeatLineNumber = null;
     this.startRepeat(null);
   }
+}
+
+function isSingleBarLine(token: Token | undefined): boolean {
+  return token?.type === "barLine" && token.isSingle;
 }
 
 function isClosingRepeat(token: Token | undefined): boolean {

@@ -1,6 +1,6 @@
 import type { ChartNotice, NumberedItem } from "./types";
 
-export type BlockLine = Extract<NumberedItem, { type: "chords" | "lyrics" }>;
+type BlockLine = Extract<NumberedItem, { type: "chords" | "lyrics" }>;
 
 /** The lines under one heading or in one ChordPro environment. */
 export type Block = {
@@ -11,14 +11,11 @@ export type Block = {
   repeatCount: number;
   lineNumber: number;
   lines: BlockLine[];
+  lastChordRow?: Extract<BlockLine, { type: "chords" }>;
 };
 
 function getFirstWord(name: string | null): string | undefined {
   return name?.toLowerCase().split(" ")[0];
-}
-
-export function hasChordRows(block: Block): boolean {
-  return block.lines.some((line) => line.type === "chords");
 }
 
 function appendLine(block: Block, line: BlockLine): void {
@@ -26,11 +23,12 @@ function appendLine(block: Block, line: BlockLine): void {
   const [token, ...otherTokens] = line.type === "chords" ? line.tokens : [];
   if (token?.type !== "repeatCount" || otherTokens.length > 0) {
     block.lines.push(line);
-    return;
+    if (line.type === "chords") block.lastChordRow = line;
+  } else if (block.lastChordRow) {
+    block.lastChordRow.tokens.push(token);
+  } else {
+    block.repeatCount = token.count;
   }
-  const previousRow = block.lines.findLast((previousLine) => previousLine.type === "chords");
-  if (previousRow) previousRow.tokens.push(token);
-  else block.repeatCount = token.count;
 }
 
 /** Groups a chart's chord rows and lyrics by heading. Collects the items' notices in `notices`. */

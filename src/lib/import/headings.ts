@@ -14,14 +14,17 @@ const QUALIFIER =
   "final|last|first|second|third|guitar|piano|bass|sax|half|double|\\d(?:st|nd|rd|th|\\.)";
 const SECTION_NAME = `(?:(?:${QUALIFIER}) )?(?:${SECTION_WORDS})(?: ?\\d{1,2}[a-d]?| (?:one|two|three|four))?`;
 
+/** "Verse 2", "Part B", "Intro/Verse", "Chorus (softly)" */
 const SECTION_NAME_PATTERN = new RegExp(
   `^${SECTION_NAME}(?: [A-D]| [IV]{1,3})?(?: ?[/&+] ?${SECTION_NAME})?(?: \\([^()]*\\))?$`,
   "i",
 );
 const SECTION_WORD_PATTERN = new RegExp(`\\b(?:${SECTION_WORDS})\\b`, "i");
 const LEADING_NAME_PATTERN = new RegExp(`^(${SECTION_NAME})(?: [-–—])? (.+)$`, "i");
+/** A label as "[Intro]", "(Intro)", "Intro:" or "*A", then the rest of the line. */
 const LABELLED_LINE_PATTERN =
   /^(?:\[([^[\]]{1,40})\]:?|\(([^()]{1,40})\):?|([^:|[\]]{1,40}):(?!\|)|\*([A-D])\b) ?(.+)$/;
+/** " x2", " (2x)", ", 2 times" */
 const REPEAT_SUFFIX_PATTERN =
   /[ ,-]{0,3}[([]?(?:[x×] ?(\d{1,2})|\b(\d{1,2}) ?(?:[x×]|times))[)\]]?:?$/i;
 
@@ -75,9 +78,10 @@ export function splitLeadingHeading(
     (bracketed ?? parenthesised ?? beforeColon ?? letter ?? "").trim(),
   );
   if (rest) {
-    const isRehearsalMark =
-      /^[A-H]\d?$/.test(label.name) &&
-      ((bracketed ?? parenthesised) === undefined || /^[^[]*\|[^[]*$/.test(rest.slice(0, 200)));
+    // "[A]" and "(A)" are chords, unless a row of plain bars follows.
+    const couldBeChord = (bracketed ?? parenthesised) !== undefined;
+    const isBarRow = rest.includes("|") && !rest.includes("[");
+    const isRehearsalMark = /^[A-H]\d?$/.test(label.name) && (!couldBeChord || isBarRow);
     const isCustomLabel = beforeColon !== undefined && /^\S{2,}(?: \d+)?$/.test(label.name);
     const isHeading =
       SECTION_NAME_PATTERN.test(label.name) ||

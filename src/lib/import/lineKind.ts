@@ -19,10 +19,6 @@ function listChordTokens(tokens: readonly Token[]): ChordToken[] {
   return tokens.filter((token) => token.type === "chord");
 }
 
-export function hasBarLines(tokens: readonly Token[]): boolean {
-  return tokens.some((token) => token.type === "barLine");
-}
-
 /** The line's chord symbols that cannot be mistaken for words. */
 export function listEvidentChords(tokens: readonly Token[]): string[] {
   return listChordTokens(tokens)

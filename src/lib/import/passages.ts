@@ -1,7 +1,7 @@
 import type { Bar } from "@/lib/song";
 
 import type { BarWriter } from "./barWriter";
-import { type Block, hasChordRows } from "./blocks";
+import type { Block } from "./blocks";
 import { unescapeText } from "./text";
 import type { ChartNotice } from "./types";
 
@@ -76,7 +76,7 @@ export function writePassages(
         bars: writer.bars.slice(startIndex),
         lyricLines: [...source.lyricLines],
       });
-    } else if (name === null && !hasChordRows(block) && previousPassage?.bars.length) {
+    } else if (name === null && !block.lastChordRow && previousPassage?.bars.length) {
       appendLyrics(previousPassage, writeBlock(block, writer));
     } else {
       const passage = writeBlock(block, writer);

@@ -59,7 +59,7 @@ export function readCell(cell: CellToken, context: BarContext): Chord | null {
   return null;
 }
 
-export function formatCells(cells: readonly CellToken[]): string {
+function formatCells(cells: readonly CellToken[]): string {
   return cells.map((cell) => cell.text).join(" ");
 }
 

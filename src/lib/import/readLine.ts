@@ -14,7 +14,9 @@ export type LineContext = {
   readsAmbiguousAsChords: boolean;
 };
 
+/** A horizontal rule: "-----". */
 const RULE_PATTERN = /^[-–—=_*~#+. ]{3,}$/;
+/** "3/4" before the first bar or chord, or iReal's "T34" and "T12" (12/8). */
 const LEADING_METER_PATTERN =
   /^([|: ]{0,4})(?:\(?([2-7]\/4|2\/2|(?:[35679]|12)\/8)\)?(?= ?\|| [A-H])|T([2-9])([248])|T(12))/;
 

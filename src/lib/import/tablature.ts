@@ -4,7 +4,9 @@ import { type NoteNameSystem, parseChordSymbol } from "@/lib/theory";
 const MIN_DASH_SHARE = 0.15;
 
 const STRING_NAME_PATTERN = /^[A-Ha-h][#b]? ?(?=[|:-])/;
+/** Dashes beside a fret or a bar line, or a bare string. */
 const STAFF_PATTERN = /--[\d|]|[\d|]--|\|[o*]?-[\dx-]|^:?-{6}/;
+/** A chord name, then six frets: "x02210", "x-0-2-2-1-0" or "x 0 2 2 1 0". */
 const FINGERING_PATTERN =
   /^(?:\| ?)?[A-H]\S{0,10}[ :=|-]{1,4}[([]?(?:[\dxX]{6}|(?:[\dxX]{1,2}-){5}[\dxX]{1,2}|[xX0](?: [\dxX]){5})(?!\S{2})/;
 

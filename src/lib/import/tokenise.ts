@@ -6,7 +6,9 @@ import type { ChordToken, Token } from "./types";
 // Whether a number is a chord does not depend on the key.
 const ANY_KEY = createKey(0, "major");
 
+/** "|", "||", "|:", ":|", ":||:", "|]" and a final "|." */
 const BAR_LINE_PATTERN = /(:?\|(?:\||:(?=\|))*(?::|\]|\.(?=\s*$))?)/;
+/** A remark in parentheses counts as one word. */
 const WORD_PATTERN = /\([^()]{1,80}\)(?=\s|$)|\S+/g;
 // No chord or sign starts with these letters, which spares most lyrics the chord parser.
 const PLAIN_WORD_PATTERN = /^(?!nc|tacet)[j-uwyz][a-z'’]+[,.]?$/i;
@@ -14,13 +16,17 @@ const NO_CHORD_PATTERN = /^(?:n\.?c\.?|n\/c|tacet)$/i;
 const HOLD_PATTERN = /^(?:[./·•…]{1,8}|[-–—_]{1,3})$/;
 const SEPARATOR_PATTERN = /^(?:[,;→>]|[-=]>|[–—_=]{4,})$/;
 const REPEAT_COUNT_PATTERN = /^(?:[x×*](\d{1,3})|(\d{1,3})[x×])$/i;
+/** "x 3", "3 x", "repeat 3 times" */
 const SPACED_REPEAT_COUNT_PATTERN =
   /(^|[\s(|])(?:[x×] (\d{1,3})|(?:repeat |play )?(\d{1,3}) (?:times|[x×](?=\)|$)))(?=$|[\s)])/gi;
+/** The space in "C maj7" or "G7 (b9)". */
 const SPACED_SUFFIX_PATTERN =
   /\b([A-H][#b♯♭]?(?:m?7|m)?) (?=(?:maj(?:or|7|9)?|min(?:or|7|9)?|dim7?|aug|sus[24]?|add\d{1,2}|\([b#♭♯]\d{1,2}\))(?:$|[\s|/,]))/g;
+/** "1-5-6m-4" is a row, but "2-7" is a minor seventh chord. */
 const JOINED_NUMBERS_PATTERN = /^[b#]?[1-7]m?(?:-[b#]?[1-7]m?){2,}$|^[1-7]m?-[1-6]m?$/;
 // Without a full stop, a digit is an ending only before a letter chord: "|1 4 |" is Nashville.
 const ENDING_PATTERN = /^ ?\[?([1-4])\.(?= [^.]|[A-H])|^(?:\[| ?N)?([1-4])>? ?(?=[A-H%])/;
+/** What joins the chords of "C-G", "C→G" or "C,G". */
 const JOINER_PATTERN = /->|[–—→>,;~]|-(?=[^-/,])/;
 
 const BAR_REPEAT_COUNTS = new Map([
@@ -141,7 +147,7 @@ export function tokeniseChordLine(line: string, noteNames: NoteNameSystem): Toke
         type: "barLine",
         closesRepeat: part.startsWith(":"),
         opensRepeat: part.endsWith(":"),
-        isDouble: part !== "|",
+        isSingle: part === "|",
       },
     ];
   });

@@ -77,11 +77,12 @@ export type FieldName = "title" | "key" | "soundingKey" | "tempo" | "time" | "ca
 
 export type ChordToken = { type: "chord"; text: string; notation: "letter" | "number" };
 
-export type BarLineToken = {
+type BarLineToken = {
   type: "barLine";
   closesRepeat: boolean;
   opensRepeat: boolean;
-  isDouble: boolean;
+  /** A lone "|". */
+  isSingle: boolean;
 };
 
 /** A token that occupies a beat or a whole bar. */

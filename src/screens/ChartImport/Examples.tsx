@@ -16,7 +16,6 @@ export function Examples({ onSelect }: { onSelect: (text: string) => void }): Re
             key={id}
             title={t(`examples.${id}.name`)}
             subtitle={t(`examples.${id}.text`)}
-            aria-label={t("examples.use", { name: t(`examples.${id}.name`) })}
             onPress={() => onSelect(t(`examples.${id}.text`))}
           />
         ))}

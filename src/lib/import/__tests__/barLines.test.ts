@@ -95,6 +95,8 @@ describe("notices", () => {
     ["| C . G |", "1 respacedBar C . G"],
     ["| C N.C. |", "1 respacedBar C N.C."],
     ["| F |\n|: C | G |", "2 unclosedRepeat |:"],
+    ["|: C |\n|: G :|", "1 unclosedRepeat |:"],
+    ["x2 C G", "1 skippedText x2"],
     ["Am 4 C", "1 skippedText 4"],
     ["C G (let ring)", "1 skippedText (let ring)"],
     ["| C . . | G . D |", "1 inferredMeter 3/4"],
