@@ -3,12 +3,14 @@
 import { randomUUID } from "node:crypto";
 
 import { expect, test } from "@playwright/test";
+import { songArbitrary } from "@test/songs/arbitraries";
 import { createSong } from "@test/songs/createSong";
 import { serveInMemoryServer } from "@test/sync/httpServer";
 import { InMemoryServer } from "@test/sync/inMemoryServer";
+import fc from "fast-check";
 
 import { createSyncClient } from "@/api/syncClient";
-import { type Song, toTombstone } from "@/lib/song";
+import { buildSong, type Song, toSongDraft, toTombstone } from "@/lib/song";
 import type { RequestContext, SyncClient, Version, VersionedSong } from "@/lib/sync";
 
 import { SERVER_BUILD_TIMEOUT_MS, startSyncServer, type SyncServer } from "./support/syncServer";
@@ -105,6 +107,15 @@ for (const [name, startServer] of [
       await pushAll(original);
       await client.deleteAccount(context);
       expect((await pullPage(START, await signIn(email))).changes).toEqual([]);
+    });
+
+    test("songs that the app can build come back unchanged", async () => {
+      const changes = fc.sample(songArbitrary, { seed: 1, numRuns: 30 }).map((sample) => ({
+        ...original,
+        song: buildSong(toSongDraft(sample), { id: randomUUID(), now: Date.now() }),
+      }));
+      await pushAll(...changes);
+      expect((await pullPage()).changes).toEqual(changes);
     });
 
     test("an invalid song is refused", async () => {

@@ -47,8 +47,8 @@ export function assertStatus(response: AxiosResponse<unknown>, expected: number)
   }
 }
 
-export function parseBody<T>(response: AxiosResponse<unknown>, schema: z.ZodMiniType<T>): T {
-  const result = schema.safeParse(response.data);
+export function parseBody<T>(body: unknown, schema: z.ZodMiniType<T>): T {
+  const result = schema.safeParse(body);
   if (!result.success) throw new SyncError("serverFailure");
   return result.data;
 }

@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { songSchema } from "@/lib/song";
-import { type SyncClient, versionSchema } from "@/lib/sync";
+import { type SyncClient, type VersionedSong, versionSchema } from "@/lib/sync";
 
 import { readEventStream } from "./eventStream";
 import { assertStatus, createRequestSender, parseBody } from "./httpClient";
@@ -10,6 +10,7 @@ import type { components, operations } from "./schema";
 type Schemas = components["schemas"];
 
 const REFUSAL_STATUSES = [400, 413, 422];
+const CHANGES_PER_TASK = 10;
 
 // `satisfies` fails to compile when the server's OpenAPI document changes one of these bodies.
 const verifyResponseSchema = z.object({
@@ -21,13 +22,30 @@ const epochResponseSchema = z.object({
   epoch: z.string(),
 }) satisfies z.ZodMiniType<Schemas["PushResponse"] & Pick<Schemas["ErrorResponse"], "epoch">>;
 
+const changeSchema = z.object({
+  song: songSchema,
+  version: versionSchema,
+}) satisfies z.ZodMiniType<Schemas["VersionedSong"]>;
+
 const pullResponseSchema = z.object({
-  changes: z.array(z.object({ song: songSchema, version: versionSchema })),
+  changes: z.array(z.unknown()),
   nextSince: z.int(),
   baseline: z.int(),
   hasMore: z.boolean(),
   epoch: z.string(),
-}) satisfies z.ZodMiniType<Schemas["PullResponse"]>;
+}) satisfies z.ZodMiniType<Omit<Schemas["PullResponse"], "changes">>;
+
+/** Validating a whole page in one task would block the UI for several frames. */
+async function parseChanges(changes: readonly unknown[]): Promise<VersionedSong[]> {
+  const parsedChanges: VersionedSong[] = [];
+  for (const [index, change] of changes.entries()) {
+    if (index > 0 && index % CHANGES_PER_TASK === 0) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+    parsedChanges.push(parseBody(change, changeSchema));
+  }
+  return parsedChanges;
+}
 
 export function createSyncClient(serverUrl: string): SyncClient {
   const baseUrl = serverUrl.replace(/\/+$/, "");
@@ -43,7 +61,7 @@ export function createSyncClient(serverUrl: string): SyncClient {
       const data: Schemas["VerifyRequest"] = { email, code };
       const response = await sendRequest({ method: "POST", url: "/auth/verify", data });
       assertStatus(response, 200);
-      return parseBody(response, verifyResponseSchema);
+      return parseBody(response.data, verifyResponseSchema);
     },
 
     async endSession(context) {
@@ -60,17 +78,18 @@ export function createSyncClient(serverUrl: string): SyncClient {
       const response = await sendRequest({ method: "PUT", url, data }, context);
       if (REFUSAL_STATUSES.includes(response.status)) return { type: "refused" };
       assertStatus(response, 200);
-      return { type: "accepted", ...parseBody(response, epochResponseSchema) };
+      return { type: "accepted", ...parseBody(response.data, epochResponseSchema) };
     },
 
     async pullSongs(context, position) {
       const params: operations["pull_songs"]["parameters"]["query"] = position;
       const response = await sendRequest({ method: "GET", url: "/songs", params }, context);
       if (response.status === 410) {
-        return { type: "expired", ...parseBody(response, epochResponseSchema) };
+        return { type: "expired", ...parseBody(response.data, epochResponseSchema) };
       }
       assertStatus(response, 200);
-      return { type: "page", ...parseBody(response, pullResponseSchema) };
+      const page = parseBody(response.data, pullResponseSchema);
+      return { type: "page", ...page, changes: await parseChanges(page.changes) };
     },
 
     watchChanges: (context, onEvent) => readEventStream(`${baseUrl}/events`, context, onEvent),

@@ -1,6 +1,6 @@
 import type { VersionedSong } from "./songRecord";
 
-export type SyncErrorCode =
+type SyncErrorCode =
   /** No connection, or no answer within the timeout. */
   | "unreachable"
   /** A wrong or expired sign-in code, or a session that has ended. */

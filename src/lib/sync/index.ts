@@ -7,7 +7,6 @@ export {
   type Session,
   type SyncClient,
   SyncError,
-  type SyncErrorCode,
 } from "./client";
 export { CODE_LENGTH, extractCodeDigits, parseEmail } from "./signInInput";
 export { type SongRecord, toSongKey, type VersionedSong } from "./songRecord";

@@ -13,7 +13,7 @@ import type { ItemStorage, ListableStorage } from "./storage";
 import { isSameEdit } from "./version";
 import { WriteQueue } from "./writeQueue";
 
-export const LOAD_BATCH_SIZE = 40;
+const LOAD_BATCH_SIZE = 40;
 const TOMBSTONE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 export type SongRepositoryDependencies = {

@@ -6,7 +6,7 @@ import type { SongRepository } from "./songRepository";
 import { type ItemStorage, parseRecord, serializeRecord } from "./storage";
 
 const CURSOR_KEY = "sync.cursor";
-export const PUSH_BATCH_SIZE = 6;
+const PUSH_BATCH_SIZE = 6;
 
 const cursorSchema = z.object({
   accountId: z.string(),
