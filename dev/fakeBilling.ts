@@ -9,6 +9,7 @@ import type { KeyValueStorage } from "@/services/storage";
 import {
   FAKE_BEHAVIOURS,
   FAKE_BILLING_STORAGE_KEY,
+  FAKE_OFFERS,
   FAKE_SUBSCRIPTIONS,
   type FakeBillingState,
 } from "./fakeBillingState";
@@ -17,7 +18,7 @@ const SLOW_RESPONSE_MS = 3000;
 const TRIAL_DAYS = 7;
 const YEAR_DAYS = 365;
 
-const PLANS: Plan[] = [
+const PAID_PLANS: Plan[] = [
   {
     id: "monthly",
     trialDays: TRIAL_DAYS,
@@ -26,8 +27,15 @@ const PLANS: Plan[] = [
   { id: "yearly", trialDays: 0, price: { amount: 24.99, currencyCode: "USD", period: "year" } },
 ];
 
+const PLANS_BY_OFFER: Record<FakeBillingState["offer"], Plan[]> = {
+  paidPlans: PAID_PLANS,
+  freeTrial: [{ id: "free-trial", trialDays: TRIAL_DAYS, price: null }],
+  nothing: [],
+};
+
 const storedStateSchema = z.partial(
   z.object({
+    offer: z.enum(FAKE_OFFERS),
     behaviour: z.enum(FAKE_BEHAVIOURS),
     subscription: z.enum(FAKE_SUBSCRIPTIONS),
     changedAt: z.number(),
@@ -67,6 +75,7 @@ export function createFakeBilling({
   initialState,
 }: FakeBillingOptions): FakeBilling {
   const stateStore = createStore<FakeBillingState>(() => ({
+    offer: "paidPlans",
     behaviour: "succeed",
     subscription: "active",
     changedAt: clock.now(),
@@ -105,12 +114,12 @@ export function createFakeBilling({
 
     async getPlans() {
       await simulateRead();
-      return PLANS;
+      return PLANS_BY_OFFER[stateStore.getState().offer];
     },
 
     async startTrial(planId) {
       await simulatePurchase();
-      const plan = PLANS.find(({ id }) => id === planId);
+      const plan = PLANS_BY_OFFER[stateStore.getState().offer].find(({ id }) => id === planId);
       if (plan === undefined) throw new BillingRefusedError(`Unknown planId "${planId}"`);
       await updateState({ subscription: plan.trialDays > 0 ? "trial" : "active" });
       return toEntitlement(stateStore.getState());

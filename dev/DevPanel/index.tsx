@@ -6,7 +6,12 @@ import { useEntitlementStore, useSongsStore } from "@/hooks/useStores";
 
 import { DEMO_SONG_DRAFTS } from "../demoSongs";
 import type { FakeBilling } from "../fakeBilling";
-import { FAKE_BEHAVIOURS, FAKE_SUBSCRIPTIONS, type FakeBillingState } from "../fakeBillingState";
+import {
+  FAKE_BEHAVIOURS,
+  FAKE_OFFERS,
+  FAKE_SUBSCRIPTIONS,
+  type FakeBillingState,
+} from "../fakeBillingState";
 import { useOpenTriggers } from "./useOpenTriggers";
 
 const COLUMN_COUNT = 3;
@@ -14,7 +19,7 @@ const COLUMN_COUNT = 3;
 /** Sets the fake billing's state and loads demo songs. It draws nothing until it is opened. */
 export function DevPanel({ billing }: { billing: FakeBilling }): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
-  const { behaviour, subscription } = useStore(billing.stateStore);
+  const { behaviour, offer, subscription } = useStore(billing.stateStore);
   const status = useEntitlementStore((state) => state.status);
   const refreshEntitlement = useEntitlementStore((state) => state.refresh);
   const createSong = useSongsStore((state) => state.createSong);
@@ -53,6 +58,14 @@ export function DevPanel({ billing }: { billing: FakeBilling }): ReactElement | 
         choices={FAKE_BEHAVIOURS.map((value) => ({ value, label: value }))}
         value={behaviour}
         onChange={(value) => updateBilling({ behaviour: value })}
+      />
+      <SectionLabel>Offer</SectionLabel>
+      <ChoiceGrid
+        aria-label="Offer"
+        columnCount={COLUMN_COUNT}
+        choices={FAKE_OFFERS.map((value) => ({ value, label: value }))}
+        value={offer}
+        onChange={(value) => updateBilling({ offer: value })}
       />
       <Button label="Load demo songs" variant="secondary" onPress={loadDemoSongs} />
     </Sheet>

@@ -77,6 +77,8 @@ export const scenes: Scene[] = [
   },
 
   createPaywallScene("plans", {}),
+  createPaywallScene("free-trial", { offer: "freeTrial" }),
+  createPaywallScene("trial-over", { offer: "nothing", subscription: "expired" }),
   createPaywallScene("loading", { behaviour: "slow" }),
   createPaywallScene("in-progress", { behaviour: "slow" }, "Start trial"),
   createPaywallScene("unreachable", { behaviour: "unreachable" }),
