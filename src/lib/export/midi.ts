@@ -92,9 +92,7 @@ function createPartTrack(song: Song, events: NoteEvent[], part: Part): MidiTrack
   for (const event of events) {
     const startTick = event.songBarIndex * barTicks + event.startPulse * pulseTicks;
     const endTick = startTick + event.pulseCount * pulseTicks;
-    const notes = part.selectNotes(event);
-    for (const note of notes) track.addNoteOn(startTick, part.channel, note, VELOCITY);
-    for (const note of notes) track.addNoteOff(endTick, part.channel, note);
+    track.addNotes(startTick, endTick, part.channel, part.selectNotes(event), VELOCITY);
   }
   return track;
 }

@@ -34,14 +34,16 @@ export class MidiTrack {
   readonly bytes: number[] = [];
   private lastTick = 0;
 
-  addNoteOn(tick: number, channel: number, note: number, velocity: number): void {
-    this.addDeltaTime(tick);
-    this.bytes.push(NOTE_ON_STATUS | channel, note, velocity);
-  }
-
-  addNoteOff(tick: number, channel: number, note: number): void {
-    this.addDeltaTime(tick);
-    this.bytes.push(NOTE_OFF_STATUS | channel, note, 0);
+  /** Starts `notes` together and ends them together. */
+  addNotes(
+    startTick: number,
+    endTick: number,
+    channel: number,
+    notes: number[],
+    velocity: number,
+  ): void {
+    this.addNoteMessages(startTick, NOTE_ON_STATUS | channel, notes, velocity);
+    this.addNoteMessages(endTick, NOTE_OFF_STATUS | channel, notes, 0);
   }
 
   addProgramChange(tick: number, channel: number, program: number): void {
@@ -58,6 +60,18 @@ export class MidiTrack {
 
   addText(tick: number, metaType: number, text: string): void {
     this.addMeta(tick, metaType, encodeText(text));
+  }
+
+  private addNoteMessages(tick: number, status: number, notes: number[], velocity: number): void {
+    for (const note of notes) {
+      // Most notes share the previous note's tick, and a zero delta time is one zero byte.
+      if (tick === this.lastTick) {
+        this.bytes.push(0, status, note, velocity);
+      } else {
+        this.addDeltaTime(tick);
+        this.bytes.push(status, note, velocity);
+      }
+    }
   }
 
   private addDeltaTime(tick: number): void {

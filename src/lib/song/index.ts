@@ -1,10 +1,9 @@
 export * from "./barEdits";
 export * from "./drafts";
-export { SONG_LIMITS, type SongLimit, SongLimitError } from "./limits";
+export { SONG_LIMITS, SongLimitError } from "./limits";
 export * from "./meter";
 export * from "./noteEvents";
 export * from "./schema";
-export type { SectionDraft } from "./sectionContent";
 export * from "./sectionEdits";
 export * from "./selectors";
 export * from "./songEdits";

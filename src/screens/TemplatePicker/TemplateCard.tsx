@@ -36,11 +36,14 @@ export function TemplateCard({
   const labels = listDistinctChords(listSongChords(song))
     .slice(0, MAX_TAG_COUNT)
     .map(describeChord);
+  const spokenChords = labels.map(({ spokenSymbol }) => spokenSymbol);
 
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={[song.title, speakAccidentals(summary), description].join(", ")}
+        aria-label={[song.title, speakAccidentals(summary), ...spokenChords, description].join(
+          ", ",
+        )}
         onPress={onPress}
         style={styles.content}
       >

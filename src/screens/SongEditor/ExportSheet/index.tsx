@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, ListGroup, ListRow, Notice, Sheet } from "@/components/ui";
+import { useAccessGate } from "@/hooks/useAccessGate";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { getSongKey, type Song } from "@/lib/song";
 import { spacing } from "@/themes";
@@ -18,6 +19,7 @@ type ExportSheetProps = { song: Song; onClose: () => void };
 /** Stays open after sharing, so that a second format is two taps away. */
 export function ExportSheet({ song, onClose }: ExportSheetProps): ReactElement {
   const { t } = useTranslation(["export", "common"]);
+  const requestAction = useAccessGate();
   const { formatKey } = useNoteNames();
   const [format, setFormat] = useState<ExportFormat>("pdf");
   const [choices, setChoices] = useState<LeadSheetChoices>({
@@ -25,9 +27,18 @@ export function ExportSheet({ song, onClose }: ExportSheetProps): ReactElement {
     hasNumerals: false,
     hasChordShapes: false,
   });
-  const { status, exportSong } = useSongExport(song, choices);
+  const { status, exportSong, clearFailure } = useSongExport(song, choices);
   const isBusy = status === "creating" || status === "sharing";
-  const startExport = (): void => void exportSong(format);
+
+  // Access can end while the sheet is open, so each export is gated as well as the Export button.
+  function startExport(): void {
+    requestAction({ type: "export" }, () => void exportSong(format));
+  }
+
+  function selectFormat(nextFormat: ExportFormat): void {
+    clearFailure();
+    setFormat(nextFormat);
+  }
 
   const footer = (
     <View style={styles.footer}>
@@ -59,7 +70,7 @@ export function ExportSheet({ song, onClose }: ExportSheetProps): ReactElement {
               subtitle={t(`formats.${candidate}.description`)}
               isSelected={candidate === format}
               disabled={isBusy && candidate !== format}
-              onPress={() => setFormat(candidate)}
+              onPress={() => selectFormat(candidate)}
             />
           ))}
         </ListGroup>

@@ -15,6 +15,7 @@ type SongExport = {
   status: ExportStatus;
   /** Creates the file and opens the share sheet. Never rejects: a failure sets `status`. */
   exportSong(format: ExportFormat): Promise<void>;
+  clearFailure(): void;
 };
 
 export function useSongExport(song: Song, choices: LeadSheetChoices): SongExport {
@@ -68,5 +69,9 @@ export function useSongExport(song: Song, choices: LeadSheetChoices): SongExport
     }
   }
 
-  return { status, exportSong };
+  function clearFailure(): void {
+    if (status === "createFailed" || status === "shareFailed") setStatus("idle");
+  }
+
+  return { status, exportSong, clearFailure };
 }

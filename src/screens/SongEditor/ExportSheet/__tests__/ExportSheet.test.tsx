@@ -143,6 +143,14 @@ describe("after a failure", () => {
     expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
   });
 
+  test("choosing another format clears the error", async () => {
+    const { files } = await openExportSheet();
+    jest.spyOn(files, "writePdf").mockRejectedValueOnce(new Error("ENOSPC"));
+    await press("Share PDF");
+    await choose(/^MIDI/);
+    expect(screen.getByRole("button", { name: "Share MIDI" })).toBeOnTheScreen();
+  });
+
   test("a share sheet that cannot open is reported", async () => {
     const { files } = await openExportSheet();
     jest.spyOn(files, "shareFile").mockRejectedValueOnce(new Error("No activity"));
