@@ -48,9 +48,15 @@ export function WedgeLabel({ wedge, scale }: { wedge: Wedge; scale: number }): R
   const titleColor = isActive ? onSolid : colors.text;
   const captionColor = isActive ? onSolid : text;
   const isCaptionLong = (marking.badge ?? marking.caption).length > MAX_SHORT_CAPTION_LENGTH;
-  // A diminished cell that has a neighbour is too narrow for a shape.
-  const hasShape = usesShapes && (position.ring !== "diminished" || spanDegrees > STEP_DEGREES);
-  const shape = hasShape && (
+  const titleText = (
+    <AppText allowFontScaling={false} color={titleColor} style={[styles.bold, titleFont]}>
+      {title}
+    </AppText>
+  );
+  // A diminished cell that has a neighbour has room for one line only.
+  if (position.ring === "diminished" && spanDegrees === STEP_DEGREES) return titleText;
+
+  const shape = usesShapes && (
     <FunctionShape
       harmonicFunction={marking.harmonicFunction}
       color={captionColor}
@@ -61,9 +67,7 @@ export function WedgeLabel({ wedge, scale }: { wedge: Wedge; scale: number }): R
     <>
       <View style={[styles.line, { gap: 2 * scale }]}>
         {isCaptionLong && shape}
-        <AppText allowFontScaling={false} color={titleColor} style={[styles.bold, titleFont]}>
-          {title}
-        </AppText>
+        {titleText}
       </View>
       <View style={[styles.line, { gap: scale }]}>
         {!isCaptionLong && shape}
