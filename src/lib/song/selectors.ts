@@ -27,7 +27,7 @@ export function getSectionBars(section: Section): Bar[] {
 }
 
 /** Every chord in playing order. */
-export function listSongChords(song: Song): Chord[] {
+export function listSongChords(song: Pick<Song, "sections">): Chord[] {
   return song.sections.flatMap(getSectionBars).flatMap((bar) => bar.map(({ chord }) => chord));
 }
 
