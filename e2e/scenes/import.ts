@@ -31,6 +31,12 @@ function createTextScene(name: string, text: string, then?: (page: Page) => Prom
     async open(page) {
       await openImport(page);
       await page.getByRole("textbox", { name: "Chords" }).fill(text);
+      // The preview renders after the field.
+      await page
+        .getByRole("button", { name: /^Key / })
+        .or(page.getByRole("alert"))
+        .first()
+        .waitFor();
       await then?.(page);
     },
   };
