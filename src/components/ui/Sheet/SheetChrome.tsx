@@ -12,13 +12,19 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, radii, spacing, useTheme, withOpacity } from "@/themes";
 
-type SheetChrome = { header: ReactNode; footer: ReactNode; requestClose: () => void };
+type SheetChrome = {
+  header: ReactNode;
+  footer: ReactNode;
+  requestClose: () => void;
+  onFooterHeight: (height: number) => void;
+};
 
 /** The library takes components, not elements; a context keeps their identity stable. */
 export const SheetChromeContext = createContext<SheetChrome>({
   header: null,
   footer: null,
   requestClose: () => undefined,
+  onFooterHeight: () => undefined,
 });
 
 export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -61,12 +67,17 @@ export function SheetHandle(): ReactElement {
 }
 
 export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
-  const { footer } = useContext(SheetChromeContext);
+  const { footer, onFooterHeight } = useContext(SheetChromeContext);
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>{footer}</View>
+      <View
+        onLayout={(event) => onFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}
+      >
+        {footer}
+      </View>
     </BottomSheetFooter>
   );
 }

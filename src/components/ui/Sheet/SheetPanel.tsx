@@ -1,6 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -52,6 +59,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isCovered = useIsSheetCovered();
+  const [footerHeight, setFooterHeight] = useState(0);
   const topInset = insets.top + spacing.md;
 
   function requestClose(): void {
@@ -82,8 +90,17 @@ export function SheetPanel({
       onAccessibilityEscape={requestClose}
       style={StyleSheet.absoluteFill}
     >
-      <SheetChromeContext value={{ header: header ?? defaultHeader, footer, requestClose }}>
+      <SheetChromeContext
+        value={{
+          header: header ?? defaultHeader,
+          footer,
+          requestClose,
+          onFooterHeight: setFooterHeight,
+        }}
+      >
         <BottomSheet
+          // The library closes a sheet that a rotation leaves below the window, so start it again.
+          key={width}
           ref={sheetRef}
           onClose={onClose}
           enablePanDownToClose={!hasUnsavedChanges}
@@ -102,12 +119,12 @@ export function SheetPanel({
           footerComponent={footer ? SheetFooter : undefined}
           style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
         >
-          <BottomSheetScrollView
-            enableFooterMarginAdjustment={Boolean(footer)}
-            keyboardShouldPersistTaps="handled"
-          >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
-              style={[styles.content, { paddingBottom: spacing.md + (footer ? 0 : insets.bottom) }]}
+              style={[
+                styles.content,
+                { paddingBottom: spacing.md + (footer ? footerHeight : insets.bottom) },
+              ]}
             >
               {children}
             </View>
