@@ -14,10 +14,11 @@ export function SyncSettingsRow(): ReactElement {
   const navigation = useNavigation();
   const { status, icon, label, detail } = useSyncSummary();
   const switchProps = useSyncSwitch();
+  const isAvailable = useSyncStore((state) => state.isAvailable);
   const email = useSyncStore((state) => (state.isSignedIn ? state.account?.email : undefined));
   const rowProps = { title: t("title"), icon, ...switchProps };
 
-  if (switchProps.disabled) return <SwitchRow {...rowProps} subtitle={detail} />;
+  if (!isAvailable) return <ListRow title={t("title")} icon={icon} subtitle={detail} />;
 
   function openSyncAccount(): void {
     navigation.navigate("Home", { screen: "Settings", params: { screen: "SyncAccount" } });

@@ -7,7 +7,7 @@ test("without a server, it says that sync is unavailable", async () => {
   await renderApp();
   await openTab("Settings");
   expect(screen.getByText(/Sync isn't available/)).toBeOnTheScreen();
-  expect(screen.getByRole("switch", { name: "Sync" })).toHaveProp("disabled", true);
+  expect(screen.queryByRole("switch", { name: "Sync" })).toBeNull();
 });
 
 test("the switch turns sync off", async () => {

@@ -1,10 +1,9 @@
+import { openSong, press } from "@test/interactions";
+import { advanceTime } from "@test/renderApp";
+import { renderSignedInApp, SYNCED_SONG } from "@test/sync/renderSyncApp";
 import { screen } from "@testing-library/react-native";
 
 import { setTitle } from "@/lib/song";
-
-import { openSong, press } from "../interactions";
-import { advanceTime } from "../renderApp";
-import { renderSignedInApp, SYNCED_SONG } from "./renderSyncApp";
 
 async function renameRemotelyWhilePlaying() {
   const { services, otherDevice } = await renderSignedInApp();
