@@ -27,7 +27,7 @@ function createCardScenes(suffix: string, state: InitialState): Scene[] {
     state,
     async open(page) {
       await openTab(page, "Theory");
-      await press(page, new RegExp(`^${title},`));
+      await press(page, new RegExp(`^${title}`));
     },
   }));
 }

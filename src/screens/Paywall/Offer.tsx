@@ -3,18 +3,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { PurchaseNotice } from "@/components/PurchaseNotice";
-import { AppText, Button, Card, Notice } from "@/components/ui";
+import { AppText, Button, Notice } from "@/components/ui";
 import { usePurchase } from "@/hooks/usePurchase";
 import { spacing } from "@/themes";
 
 import { describePlan } from "./describePlan";
 import { PlanPicker, PlanPickerSkeleton } from "./PlanPicker";
-import { usePlans } from "./usePlans";
+import type { PlansRequest } from "./usePlans";
+
+type OfferProps = {
+  request: PlansRequest;
+  onReloadPlans: () => void;
+  onContinueLimited: () => void;
+};
 
 /** The plans and the three ways to leave the Paywall: start one, restore, or continue limited. */
-export function Offer({ onContinueLimited }: { onContinueLimited: () => void }): ReactElement {
+export function Offer({ request, onReloadPlans, onContinueLimited }: OfferProps): ReactElement {
   const { t } = useTranslation(["paywall", "common"]);
-  const { request, retry } = usePlans();
   const { pendingPurchase, outcome, startPurchase } = usePurchase();
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
   const plans = request.status === "loaded" ? request.plans : [];
@@ -30,19 +35,19 @@ export function Offer({ onContinueLimited }: { onContinueLimited: () => void }):
 
   return (
     <View style={styles.offer}>
-      {request.status === "loading" && <PlanPickerSkeleton />}
+      {request.status === "loading" && (
+        <>
+          <PlanPickerSkeleton />
+          {/* Holds the space, so that the real button cannot appear under a tap on Continue limited. */}
+          <Button label={t("startTrial")} disabled onPress={startSelectedPlan} />
+        </>
+      )}
       {request.status === "failed" && (
         <Notice
           tone="error"
           message={t("plansFailed")}
-          action={{ label: t("common:retry"), onPress: retry }}
+          action={{ label: t("common:retry"), onPress: onReloadPlans }}
         />
-      )}
-      {request.status === "loaded" && !selectedPlan && (
-        <Card style={styles.trialOver}>
-          <AppText variant="heading">{t("trialOver.title")}</AppText>
-          <AppText variant="secondary">{t("trialOver.message")}</AppText>
-        </Card>
       )}
       {selectedPlan && (
         <PlanPicker
@@ -93,7 +98,6 @@ export function Offer({ onContinueLimited }: { onContinueLimited: () => void }):
 
 const styles = StyleSheet.create({
   offer: { gap: spacing.md },
-  trialOver: { gap: spacing.xs },
   secondaryActions: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -22,6 +22,7 @@ import { spacing } from "@/themes";
 import { Benefits } from "./Benefits";
 import { CircleIllustration } from "./CircleIllustration";
 import { Offer } from "./Offer";
+import { usePlans } from "./usePlans";
 
 const MAX_COLUMN_WIDTH = 440;
 
@@ -34,6 +35,7 @@ export function PaywallScreen(): ReactElement {
   const blockedAction = useEntitlementStore((state) => state.blockedRequest?.action);
   const refresh = useEntitlementStore((state) => state.refresh);
   const settleBlockedRequest = useEntitlementStore((state) => state.settleBlockedRequest);
+  const { request, retry } = usePlans();
   // True after a reinstall, when onboarding leads a subscriber here.
   const [wasEntitledAtOpen] = useState(isEntitled(status));
   const hasGainedAccess = isEntitled(status) && !wasEntitledAtOpen;
@@ -51,33 +53,66 @@ export function PaywallScreen(): ReactElement {
     navigation.goBack();
   }, [hasGainedAccess, navigation, t]);
 
+  function renderHeading(title: string, reason?: string): ReactElement {
+    return (
+      <View style={styles.titles}>
+        <AppText variant="detailTitle" role="heading" isCentered>
+          {title}
+        </AppText>
+        {reason && (
+          <AppText variant="secondary" isCentered>
+            {reason}
+          </AppText>
+        )}
+      </View>
+    );
+  }
+
+  function renderContent(): ReactElement {
+    if (wasEntitledAtOpen) {
+      return (
+        <>
+          {renderHeading(t("entitledTitle"))}
+          <Benefits />
+          <Button label={t("continue")} onPress={navigation.goBack} />
+        </>
+      );
+    }
+
+    const reason = blockedAction && t(`reasons.${blockedAction.type}`);
+    if (request.status === "loaded" && request.plans.length === 0) {
+      return (
+        <>
+          {renderHeading(t("trialOver.title"), reason)}
+          <AppText isCentered style={styles.message}>
+            {t("trialOver.message")}
+          </AppText>
+          <Button label={t("continueLimited")} onPress={navigation.goBack} />
+        </>
+      );
+    }
+
+    return (
+      <>
+        {renderHeading(t("title"), reason)}
+        <Benefits />
+        {status === "unverified" && (
+          <Notice
+            message={t("unverified")}
+            action={{ label: t("checkAgain"), onPress: () => void refresh() }}
+          />
+        )}
+        <Offer request={request} onReloadPlans={retry} onContinueLimited={navigation.goBack} />
+      </>
+    );
+  }
+
   return (
     <Screen isScrollable={false}>
       <ScrollView contentContainerStyle={contentStyle}>
         <View style={styles.column}>
           <CircleIllustration />
-          <View style={styles.titles}>
-            <AppText variant="detailTitle" role="heading" isCentered>
-              {t(wasEntitledAtOpen ? "entitledTitle" : "title")}
-            </AppText>
-            {blockedAction && (
-              <AppText variant="secondary" isCentered>
-                {t(`reasons.${blockedAction.type}`)}
-              </AppText>
-            )}
-          </View>
-          <Benefits />
-          {status === "unverified" && (
-            <Notice
-              message={t("unverified")}
-              action={{ label: t("checkAgain"), onPress: () => void refresh() }}
-            />
-          )}
-          {wasEntitledAtOpen ? (
-            <Button label={t("continue")} onPress={navigation.goBack} />
-          ) : (
-            <Offer onContinueLimited={navigation.goBack} />
-          )}
+          {renderContent()}
         </View>
         <LegalLinks />
       </ScrollView>
@@ -98,6 +133,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginBottom: -spacing.md,
   },
+  message: { marginBottom: spacing.md },
   titles: { gap: spacing.xs },
   close: { position: "absolute", top: 0 },
 });

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useServices } from "@/hooks/useStores";
 import type { Plan } from "@/services/billing";
 
-type PlansRequest =
+export type PlansRequest =
   | { status: "loading" }
   | { status: "failed" }
   | { status: "loaded"; plans: Plan[] };

@@ -23,15 +23,12 @@ export function TheoryHubScreen({
   const columnWidth = Math.floor((contentWidth - spacing.md) / 2);
 
   function renderCard(cardId: TheoryCardId, index: number): ReactElement {
-    const title = t(`${cardId}.title`);
-    const summary = t(`${cardId}.summary`);
     const hasLargeText = fontScale >= SINGLE_COLUMN_FONT_SCALE;
     // The last of an odd number of cards spans both columns, with its text beside its drawing.
     const isSpanning = !hasLargeText && index % 2 === 0 && index === THEORY_CARD_IDS.length - 1;
     return (
       <Touchable
         key={cardId}
-        aria-label={`${title}, ${summary}`}
         onPress={() => navigation.navigate("TheoryCard", { cardId })}
         style={{ width: hasLargeText || isSpanning ? contentWidth : columnWidth }}
       >
@@ -40,8 +37,8 @@ export function TheoryHubScreen({
             <CardDrawing cardId={cardId} />
           </View>
           <View style={[styles.texts, isSpanning && styles.half]}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="secondary">{summary}</AppText>
+            <AppText variant="bodyStrong">{t(`${cardId}.title`)}</AppText>
+            <AppText variant="secondary">{t(`${cardId}.summary`)}</AppText>
           </View>
         </Card>
       </Touchable>

@@ -21,7 +21,7 @@ const NOTE_STEP_SECONDS = getStepSeconds([[48]]);
 async function openCard(title: string, state?: InitialState) {
   const app = await renderApp(state);
   await openTab("Theory");
-  await press(new RegExp(`^${title},`));
+  await press(new RegExp(`^${title}`));
   return app;
 }
 

@@ -7,7 +7,7 @@ it("opens a card and returns to the grid", async () => {
   await renderApp();
   await openTab("Theory");
 
-  await press(/^Intervals,/);
+  await press(/^Intervals/);
   await press("Back");
 
   expect(screen.getByRole("heading", { name: "Theory" })).toBeOnTheScreen();
