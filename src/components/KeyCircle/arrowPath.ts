@@ -8,6 +8,8 @@ const HEAD_HALF_WIDTH = 3.6;
 const END_OFFSET_DEGREES = 10.5;
 /** An arrow ends this far inside a wedge's edge. */
 const END_DEPTH = 10;
+/** A curved arrow starts nearer the edge, so that it cannot cover the head of one that arrives. */
+const CURVE_START_DEPTH = 2;
 /** Separates the two opposite arrows between neighbours on one ring. */
 const DIRECTION_OFFSET = 6;
 /** The radius of a curved arrow's control points, inside the rings and outside the centre label. */
@@ -51,7 +53,10 @@ export function buildArrowPaths(
 ): { shaft: string; head: string } {
   const stepCount = countCircleSteps(from.index, to.index);
   const straightRadius = findStraightRadius(from.ring, to.ring, stepCount);
-  const startRadius = clampToRing(straightRadius ?? CONTROL_RADIUS, from.ring);
+  const startRadius =
+    straightRadius === null
+      ? RINGS[from.ring].innerRadius + CURVE_START_DEPTH
+      : clampToRing(straightRadius, from.ring);
   const endRadius = clampToRing(straightRadius ?? CONTROL_RADIUS, to.ring);
   // At one index, an inward arrow passes the labels on one side and an outward arrow on the other.
   const startSide = Math.sign(stepCount || startRadius - endRadius);
