@@ -20,19 +20,17 @@ const corpusSongSchema = z.object({
 
 export type CorpusSong = z.infer<typeof corpusSongSchema>;
 
-/** Reads a JSON Lines corpus: one song a line, with chord labels in Harte syntax. */
-export function readCorpus(corpusPath: string): CorpusSong[] {
+/**
+ * Reads the JSON Lines corpus whose path is the script's first argument: one song a line, with
+ * chord labels in Harte syntax.
+ */
+export function readCorpusFromArguments(): CorpusSong[] {
+  const corpusPath = process.argv[2];
+  if (!corpusPath) throw new Error("Missing argument: the path of the corpus's .jsonl file");
   return readFileSync(corpusPath, "utf8")
     .split("\n")
     .filter((line) => line.trim() !== "")
     .map((line) => corpusSongSchema.parse(JSON.parse(line)));
-}
-
-/** Reads the corpus whose path is the script's first command-line argument. */
-export function readCorpusFromArguments(): CorpusSong[] {
-  const corpusPath = process.argv[2];
-  if (!corpusPath) throw new Error("Missing argument: the path of the corpus's .jsonl file");
-  return readCorpus(corpusPath);
 }
 
 /** A song's chords in order, each with the tonic of its bar. Omits the labels "N" and "X". */
