@@ -17,7 +17,8 @@ export function CapoSheet({ song, onClose }: { song: Song; onClose: () => void }
   const { t } = useTranslation("instruments");
   const tuning = useTuning();
   const editSong = useEditSong(song.id);
-  const chords = useMemo(() => listSongChords(song), [song]);
+  const { sections } = song;
+  const chords = useMemo(() => listSongChords({ sections }), [sections]);
   const suggestedFret = useMemo(() => suggestCapo(chords, tuning), [chords, tuning]);
 
   function selectCapoFret(capoFret: number): void {

@@ -11,7 +11,7 @@ type NoResultsProps = {
   /** How many scales match when no category is selected. */
   unfilteredCount: number;
   onClearCategory: () => void;
-  onClearQuery: () => void;
+  onClearFilters: () => void;
 };
 
 export function NoResults({
@@ -19,7 +19,7 @@ export function NoResults({
   category,
   unfilteredCount,
   onClearCategory,
-  onClearQuery,
+  onClearFilters,
 }: NoResultsProps): ReactElement {
   const { t } = useTranslation("scales");
   const content =
@@ -34,7 +34,7 @@ export function NoResults({
         }
       : {
           message: t("noResults.message", { query }),
-          action: { label: t("noResults.showAll"), onPress: onClearQuery },
+          action: { label: t("noResults.showAll"), onPress: onClearFilters },
         };
   return <EmptyState icon={SearchX} title={t("noResults.title")} {...content} />;
 }

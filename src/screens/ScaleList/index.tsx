@@ -134,7 +134,10 @@ export function ScaleListScreen(): ReactElement {
             category={category}
             unfilteredCount={matches.length}
             onClearCategory={() => setCategory(null)}
-            onClearQuery={() => setQuery("")}
+            onClearFilters={() => {
+              setQuery("");
+              setCategory(null);
+            }}
           />
         }
       />

@@ -47,6 +47,7 @@ it("takes the root from a query that starts with one", async () => {
 
 it("leads from a search with no results back to all scales", async () => {
   await renderScaleList("C");
+  await choose("Jazz");
   await searchScales("polka");
   expect(screen.getByText("No scales found")).toBeOnTheScreen();
 
