@@ -1,4 +1,4 @@
-import { Note } from "tonal";
+import * as Note from "@tonaljs/note";
 
 import { type NoteName, type PitchClass, toPitchClass } from "@/lib/theory";
 

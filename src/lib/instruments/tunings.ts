@@ -1,4 +1,4 @@
-import { Note } from "tonal";
+import * as Note from "@tonaljs/note";
 
 import { TUNING_PRESETS, type TuningPreset } from "@/data/tunings";
 

@@ -1,4 +1,4 @@
-import { ScaleType } from "tonal";
+import * as ScaleType from "@tonaljs/scale-type";
 
 import {
   SCALE_CATEGORIES,

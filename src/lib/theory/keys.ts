@@ -1,4 +1,6 @@
-import { Interval, Note, ScaleType } from "tonal";
+import * as Interval from "@tonaljs/interval";
+import * as Note from "@tonaljs/note";
+import * as ScaleType from "@tonaljs/scale-type";
 
 import { type NoteName, type PitchClass, toPitchClass } from "./notes";
 

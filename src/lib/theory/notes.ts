@@ -1,4 +1,4 @@
-import { Note } from "tonal";
+import * as Note from "@tonaljs/note";
 
 /** 0 (C) to 11 (B). */
 export type PitchClass = number;

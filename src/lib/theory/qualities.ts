@@ -1,4 +1,5 @@
-import { ChordType, Interval } from "tonal";
+import * as ChordType from "@tonaljs/chord-type";
+import * as Interval from "@tonaljs/interval";
 
 // oxfmt-ignore
 export const BASIC_CHORD_QUALITIES = [

@@ -1,4 +1,5 @@
-import { Interval, Note } from "tonal";
+import * as Interval from "@tonaljs/interval";
+import * as Note from "@tonaljs/note";
 
 import { type Chord, getChordPitchClasses } from "./chords";
 import { getKeySignature, isInKey, type Key, spellTonic } from "./keys";

@@ -1,4 +1,5 @@
-import { Interval, Note } from "tonal";
+import * as Interval from "@tonaljs/interval";
+import * as Note from "@tonaljs/note";
 
 import { isInKey, type Key, type NoteName, spellTonic } from "@/lib/theory";
 

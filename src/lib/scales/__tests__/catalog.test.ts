@@ -1,4 +1,4 @@
-import { Interval } from "tonal";
+import * as Interval from "@tonaljs/interval";
 
 import { getScale, getScaleTitle, type Scale, SCALES } from "..";
 

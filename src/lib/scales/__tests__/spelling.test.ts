@@ -1,5 +1,5 @@
 import { toChord, toKey } from "@test/songs/createSong";
-import { Interval } from "tonal";
+import * as Interval from "@tonaljs/interval";
 
 import { getNotePitchClass } from "@/lib/theory";
 
