@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import FileX from "lucide-react-native/icons/file-x";
-import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
 import { EmptyState, Screen, useContentInset, useContentWidth } from "@/components/ui";
 import { useAccessGate, useIsAllowed } from "@/hooks/useAccessGate";
 import { useNotation } from "@/hooks/useNotation";
-import { useSelectionStore, useSongsStore } from "@/hooks/useStores";
+import { useSongsStore } from "@/hooks/useStores";
 import { getSongKey, type Song } from "@/lib/song";
 import type { RootStackParams } from "@/navigation/routes";
 import { spacing } from "@/themes";
@@ -22,6 +22,7 @@ import { SectionRow } from "./SectionRow";
 import { SongFooter } from "./SongFooter";
 import { SongHeader } from "./SongHeader";
 import { useFollowPlayback } from "./useFollowPlayback";
+import { useSelectSong } from "./useSelectSong";
 
 export function SongEditorScreen({
   route,
@@ -47,7 +48,7 @@ function SongEditor({ song }: { song: Song }): ReactElement {
   const songId = song.id;
   const runIfAllowed = useAccessGate();
   const isEditable = useIsAllowed({ type: "editSong", songId });
-  const openSong = useSelectionStore((state) => state.openSong);
+  useSelectSong(song);
   const notation = useNotation(getSongKey(song), song.transposition);
   const rowWidth = useContentWidth();
   const contentInset = useContentInset();
@@ -59,8 +60,6 @@ function SongEditor({ song }: { song: Song }): ReactElement {
   );
   const rows = useMemo(() => buildRows(song.sections), [buildRows, song.sections]);
   const followingListProps = useFollowPlayback(songId, rows);
-
-  useEffect(() => openSong(songId), [openSong, songId]);
 
   const openSheet = useCallback(
     (nextSheet: EditorSheet) => {

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MenuSheet } from "@/components/ui";
+import { useAccessGate } from "@/hooks/useAccessGate";
 import { useCreateSong } from "@/hooks/useCreateSong";
 import { useStores } from "@/hooks/useStores";
 import { createBlankSection } from "@/lib/song";
@@ -14,6 +15,7 @@ export function NewSongSheet({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation(["songs", "editor"]);
   const navigation = useNavigation();
   const { selection } = useStores();
+  const runIfAllowed = useAccessGate();
   const createSong = useCreateSong();
 
   function createBlankSong(): void {
@@ -34,7 +36,7 @@ export function NewSongSheet({ onClose }: { onClose: () => void }): ReactElement
           label: t("new.blank"),
           description: t("new.blankHint"),
           icon: FilePlus,
-          onPress: createBlankSong,
+          onPress: () => runIfAllowed({ type: "createSong" }, createBlankSong),
         },
         {
           label: t("new.template"),

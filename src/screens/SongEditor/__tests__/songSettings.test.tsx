@@ -1,5 +1,5 @@
 import { readChips, renderEditor } from "@test/editor";
-import { choose, enterText, press, selectSegment } from "@test/interactions";
+import { choose, enterText, openTab, press, selectSegment } from "@test/interactions";
 import { advanceTime } from "@test/renderApp";
 import { createSong, toKey } from "@test/songs/createSong";
 import { screen } from "@testing-library/react-native";
@@ -122,4 +122,11 @@ describe("time signature", () => {
     await press("Change time signature");
     expect(readChips()).toEqual(["C I", "Am vi", "F IV"]);
   });
+});
+
+test("opening a song moves the Circle to its key", async () => {
+  await renderEditor(createSong("G", { key: toKey("G") }));
+  await press("Back");
+  await openTab("Circle");
+  expect(screen.getByRole("button", { name: "Key: G major, 1 sharp" })).toBeOnTheScreen();
 });
