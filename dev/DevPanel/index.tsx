@@ -14,12 +14,31 @@ import {
 } from "../fakeBillingState";
 import { useOpenTriggers } from "./useOpenTriggers";
 
-const COLUMN_COUNT = 3;
+type StateFieldProps<Value> = {
+  label: string;
+  values: readonly Value[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+function StateField<Value extends string>({
+  label,
+  values,
+  ...gridProps
+}: StateFieldProps<Value>): ReactElement {
+  const choices = values.map((value) => ({ value, label: value }));
+  return (
+    <>
+      <SectionLabel>{label}</SectionLabel>
+      <ChoiceGrid {...gridProps} aria-label={label} columnCount={3} choices={choices} />
+    </>
+  );
+}
 
 /** Sets the fake billing's state and loads demo songs. It draws nothing until it is opened. */
 export function DevPanel({ billing }: { billing: FakeBilling }): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
-  const { behaviour, offer, subscription } = useStore(billing.stateStore);
+  const billingState = useStore(billing.stateStore);
   const status = useEntitlementStore((state) => state.status);
   const refreshEntitlement = useEntitlementStore((state) => state.refresh);
   const createSong = useSongsStore((state) => state.createSong);
@@ -43,29 +62,23 @@ export function DevPanel({ billing }: { billing: FakeBilling }): ReactElement | 
       subtitle={`Entitlement status: ${status}`}
       onClose={() => setIsOpen(false)}
     >
-      <SectionLabel>Subscription</SectionLabel>
-      <ChoiceGrid
-        aria-label="Subscription"
-        columnCount={COLUMN_COUNT}
-        choices={FAKE_SUBSCRIPTIONS.map((value) => ({ value, label: value }))}
-        value={subscription}
-        onChange={(value) => updateBilling({ subscription: value })}
+      <StateField
+        label="Subscription"
+        values={FAKE_SUBSCRIPTIONS}
+        value={billingState.subscription}
+        onChange={(subscription) => updateBilling({ subscription })}
       />
-      <SectionLabel>Billing behaviour</SectionLabel>
-      <ChoiceGrid
-        aria-label="Billing behaviour"
-        columnCount={COLUMN_COUNT}
-        choices={FAKE_BEHAVIOURS.map((value) => ({ value, label: value }))}
-        value={behaviour}
-        onChange={(value) => updateBilling({ behaviour: value })}
+      <StateField
+        label="Billing behaviour"
+        values={FAKE_BEHAVIOURS}
+        value={billingState.behaviour}
+        onChange={(behaviour) => updateBilling({ behaviour })}
       />
-      <SectionLabel>Offer</SectionLabel>
-      <ChoiceGrid
-        aria-label="Offer"
-        columnCount={COLUMN_COUNT}
-        choices={FAKE_OFFERS.map((value) => ({ value, label: value }))}
-        value={offer}
-        onChange={(value) => updateBilling({ offer: value })}
+      <StateField
+        label="Offer"
+        values={FAKE_OFFERS}
+        value={billingState.offer}
+        onChange={(offer) => updateBilling({ offer })}
       />
       <Button label="Load demo songs" variant="secondary" onPress={loadDemoSongs} />
     </Sheet>
