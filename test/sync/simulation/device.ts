@@ -20,6 +20,7 @@ export class Device {
     private readonly options: {
       email: string;
       clockOffsetMs: number;
+      canSecureWritesFail: boolean;
       /** Called with each value that reaches storage. */
       onStored(value: string): void;
     },
@@ -62,10 +63,14 @@ export class Device {
 
   private launchApp(): Device["app"] {
     const process = { isAlive: true, isLoaded: false, isSyncing: false };
-    const storage = this.createStorage(process, this.items);
+    const storage = this.createStorage(process, this.items, true);
     const repository = new SongRepository({
       storage,
-      secureStorage: this.createStorage(process, this.secureItems),
+      secureStorage: this.createStorage(
+        process,
+        this.secureItems,
+        this.options.canSecureWritesFail,
+      ),
       clock: { now: () => this.world.time + this.options.clockOffsetMs },
       createId: () => this.world.createId(),
     });
@@ -73,12 +78,18 @@ export class Device {
     return { process, repository, engine: new SyncEngine(repository, storage) };
   }
 
-  private createStorage(process: AppProcess, items: Map<string, string>): KeyValueStorage {
+  private createStorage(
+    process: AppProcess,
+    items: Map<string, string>,
+    canWritesFail: boolean,
+  ): KeyValueStorage {
     const write = (applyWrite: () => void): Promise<void> =>
       new Promise((resolve, reject) => {
         this.world.eventLoop.addTask(() => {
           if (!process.isAlive) return;
-          if (this.world.drawFault()) return reject(new Error("Simulated write failure"));
+          if (canWritesFail && this.world.drawFault()) {
+            return reject(new Error("Simulated write failure"));
+          }
           applyWrite();
           resolve();
         });
