@@ -53,11 +53,17 @@ async function launchPair(browser: Browser) {
   return { phone, tablet };
 }
 
-async function renameSong(page: Page, title: string, newTitle: string) {
+async function typeNewTitle(page: Page, title: string, newTitle: string) {
   await press(page, `More for ${title}`);
   await press(page, "Rename");
-  await page.getByRole("textbox", { name: "Title" }).fill(newTitle);
-  await page.getByRole("textbox", { name: "Title" }).press("Enter");
+  const titleField = page.getByRole("textbox", { name: "Title" });
+  await titleField.fill(newTitle);
+  return titleField;
+}
+
+async function renameSong(page: Page, title: string, newTitle: string) {
+  const titleField = await typeNewTitle(page, title, newTitle);
+  await titleField.press("Enter");
 }
 
 test("a device that was offline shows the new title within a minute", async ({ browser }) => {
@@ -93,8 +99,9 @@ test("with both online, each edit shows on the other screen", async ({ browser }
   const { phone, tablet } = await launchPair(browser);
   let title = "Original";
   for (let take = 1; take <= TIMED_EDIT_COUNT; take += 1) {
-    await renameSong(phone, title, `Take ${take}`);
+    const titleField = await typeNewTitle(phone, title, `Take ${take}`);
     const startTime = performance.now();
+    await titleField.press("Enter");
     title = `Take ${take}`;
     await expect.poll(() => tablet.getByText(title).count(), { intervals: [10] }).toBe(1);
     testInfo.annotations.push({ type: "latency", description: `${performance.now() - startTime}` });

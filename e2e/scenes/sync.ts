@@ -30,7 +30,13 @@ const replyWith =
   (route) =>
     route.fulfill({ status, json, headers });
 
-const EMPTY_PAGE = { changes: [], nextSince: 0, baseline: 0, hasMore: false, epoch: EPOCH };
+const SYNCED_PAGE = {
+  changes: SONGS.map((song) => ({ song, version: { deviceId: "phone", vector: { phone: 1 } } })),
+  nextSince: SONGS.length,
+  baseline: SONGS.length,
+  hasMore: false,
+  epoch: EPOCH,
+};
 
 /** Answers the app's requests by method and first path segment. The defaults succeed. */
 function mockServer(overrides: Record<string, Reply> = {}): Scene["prepare"] {
@@ -38,7 +44,7 @@ function mockServer(overrides: Record<string, Reply> = {}): Scene["prepare"] {
     "POST /auth/request": replyWith(204),
     "POST /auth/verify": replyWith(200, { token: "token", accountId: "account-2" }),
     "PUT /songs": replyWith(200, { epoch: EPOCH }),
-    "GET /songs": replyWith(200, EMPTY_PAGE),
+    "GET /songs": replyWith(200, SYNCED_PAGE),
     ...overrides,
   };
   return async (page) => {
