@@ -18,7 +18,7 @@ it.each([
   [/^Typeface/, /SIL OPEN FONT LICENSE/],
   [/^Instrument sounds/, /Copyright © 2000-2002, 2008 Frank Wen/],
   [/^Icons/, /Lucide Icons and Contributors/],
-  [/^tonal/, /danigb/],
+  [/^zustand/, /Paul Henschel/],
 ])("opens the licence of %s", async (rowName, expectedText) => {
   await openAbout();
 
