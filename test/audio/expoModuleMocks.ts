@@ -50,7 +50,16 @@ export class MockPlayer {
   currentTime = 0;
   private readonly listeners = new Set<StatusListener>();
 
-  play = jest.fn(() => (this.playing = true));
+  /** Statuses from before `play()` that JavaScript has yet to receive, oldest first. */
+  queuedStatuses: Partial<AudioStatus>[] = [];
+
+  /** As on a phone, `playing` changes at once and each status arrives in a later task. */
+  play = jest.fn(() => {
+    this.playing = true;
+    for (const status of [...this.queuedStatuses.splice(0), { playing: true }]) {
+      setTimeout(() => this.emitStatus(status), 0);
+    }
+  });
   pause = jest.fn();
   remove = jest.fn();
   release = jest.fn();

@@ -18,7 +18,7 @@ export function releasePlayer(player: AudioPlayer): void {
   player.release();
 }
 
-/** Resolves on the first status with `flag` set. Rejects on a player error, abort or timeout. */
+/** Resolves on the next status with `flag` set. Rejects on a player error, abort or timeout. */
 export function waitForStatus(
   player: AudioPlayer,
   flag: keyof Pick<AudioStatus, "isLoaded" | "playing">,
@@ -45,7 +45,5 @@ export function waitForStatus(
       else if (status[flag]) settle();
     });
     signal.addEventListener("abort", handleAbort);
-    // The event can precede the subscription.
-    if (player[flag]) settle();
   });
 }

@@ -63,7 +63,7 @@ export function createPhoneTrack(file: File): AudioTrack {
       );
       loaded = { player, options };
       player.loop = options.isLooping;
-      await waitForStatus(player, "isLoaded", signal);
+      if (!player.isLoaded) await waitForStatus(player, "isLoaded", signal);
     },
 
     async play(startSeconds) {
@@ -73,6 +73,8 @@ export function createPhoneTrack(file: File): AudioTrack {
       if (startSeconds > 0) await player.seekTo(startSeconds, 0, 0);
       assertNotReleased();
       player.play();
+      // `player.playing` is true at once, while "paused" statuses from the load and the seek can
+      // still be queued. They precede the first "playing" status, and are not interruptions.
       await waitForStatus(player, "playing", signal);
       assertNotReleased();
       subscribeToStatus(player, options);

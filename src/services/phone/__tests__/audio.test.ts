@@ -32,7 +32,7 @@ async function playTrack({ isLooping = true, startSeconds = 0 } = {}) {
   track.write(Uint8Array.of(1, 2));
   track.write(Uint8Array.of(3));
   await track.load(options);
-  await track.play(startSeconds);
+  await Promise.all([track.play(startSeconds), jest.advanceTimersByTimeAsync(0)]);
   return { track, player: players[0]!, ...options };
 }
 
@@ -104,6 +104,12 @@ describe("a track", () => {
     player.emitStatus(status);
     player.emitStatus(status);
     expect(onEnd.mock.calls).toEqual([[expectedReason]]);
+  });
+
+  it("does not report a pause from before it started as an interruption", async () => {
+    stubPlayers({ queuedStatuses: [{ playing: false, timeControlStatus: "paused" }] });
+    const { onEnd } = await playTrack();
+    expect(onEnd).not.toHaveBeenCalled();
   });
 
   it("continues while iOS buffers the next pass of the loop", async () => {
