@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 
 import { SheetHost } from "@/components/ui";
+import { useServices } from "@/hooks/useStores";
 import { useTheme } from "@/themes";
 
 import { RootStack } from "./RootStack";
@@ -9,6 +10,11 @@ import { RootStack } from "./RootStack";
 /** `children` are app-wide overlays, which may navigate and open sheets. */
 export function AppNavigation({ children }: { children: ReactNode }): ReactElement {
   const { colors, isDark } = useTheme();
+  const { orientation } = useServices();
+
+  // The config's `initialOrientation` applies to neither Android nor Expo Go.
+  useEffect(() => orientation.restoreDefault(), [orientation]);
+
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,

@@ -32,7 +32,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen
         name="InstrumentLandscape"
         component={InstrumentLandscapeScreen}
-        options={{ animation: "fade" }}
+        // From iOS 26 a swipe anywhere goes back, which a slide along the fretboard would trigger.
+        options={{ animation: "fade", gestureEnabled: false }}
       />
       {/* Not native modals: those would cover the app's sheets and toasts. */}
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>

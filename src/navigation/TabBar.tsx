@@ -7,7 +7,7 @@ import ListMusic from "lucide-react-native/icons/list-music";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
 import { AppText, haptics, type Icon, Touchable } from "@/components/ui";
 import { createThemedStyles, radii, sizes, spacing, useTheme, withOpacity } from "@/themes";
@@ -22,6 +22,10 @@ const TAB_ICONS: Record<keyof TabParams, Icon> = {
   Settings,
 };
 
+// VoiceOver has no trait for a tab. It announces the children of a tab bar as tabs.
+const BAR_ROLE: ViewProps =
+  Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -34,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         locations={[0, 0.6]}
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
-      <View role="tablist" style={styles.bar}>
+      <View {...BAR_ROLE} collapsable={false} style={styles.bar}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
           const TabIcon = TAB_ICONS[name];
