@@ -38,6 +38,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const column = { paddingHorizontal: useContentInset() };
   const contentStyle = useScreenContentStyle();
+  const footerInset = Math.max(insets.bottom, spacing.md);
   const detailTitle = onBack && title && (
     <AppText variant="detailTitle" role="heading">
       {title}
@@ -46,7 +47,12 @@ export function Screen({
 
   return (
     // Android draws edge to edge, so the window does not resize for the keyboard on either platform.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so it may cover the footer's inset for it too.
+      keyboardVerticalOffset={footer ? spacing.md - footerInset : 0}
+      style={styles.screen}
+    >
       <View style={{ height: insets.top + spacing.sm }} />
       {(onBack || title || actions) && (
         <View style={[styles.topBar, column]}>
@@ -74,11 +80,7 @@ export function Screen({
         </View>
       )}
       {footer && (
-        <View
-          style={[styles.footer, column, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
-        >
-          {footer}
-        </View>
+        <View style={[styles.footer, column, { paddingBottom: footerInset }]}>{footer}</View>
       )}
     </KeyboardAvoidingView>
   );

@@ -7,7 +7,7 @@ import {
 } from "@gorhom/bottom-sheet";
 import { LinearGradient } from "expo-linear-gradient";
 import { createContext, type ReactElement, type ReactNode, useContext } from "react";
-import { View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, radii, spacing, useTheme, withOpacity } from "@/themes";
@@ -37,13 +37,14 @@ export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={isDark ? 0.65 : 0.4}
-        // Index 0 keeps the sheet open, so that `requestClose` alone decides.
-        pressBehavior={0}
-        onPress={requestClose}
+        // Every other behaviour moves the sheet after `onPress`, which would cancel the close.
+        pressBehavior="none"
         accessible={false}
         accessibilityRole="none"
         style={[props.style, { backgroundColor: colors.backdrop }]}
-      />
+      >
+        <Pressable tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
+      </BottomSheetBackdrop>
     </View>
   );
 }

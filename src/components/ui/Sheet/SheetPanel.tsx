@@ -88,6 +88,8 @@ export function SheetPanel({
       aria-label={title}
       aria-hidden={isCovered}
       onAccessibilityEscape={requestClose}
+      // A flattened view has no native view to receive VoiceOver's escape gesture.
+      collapsable={false}
       style={StyleSheet.absoluteFill}
     >
       <SheetChromeContext

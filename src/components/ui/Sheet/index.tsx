@@ -1,6 +1,7 @@
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
+import { Keyboard } from "react-native";
 
 import { SHEET_HOST_NAME } from "./SheetHost";
 import { SheetPanel, type SheetProps } from "./SheetPanel";
@@ -12,6 +13,10 @@ export { SheetHost } from "./SheetHost";
  * Paywall, covers its own.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
+  // A keyboard that the screen opened would cover the sheet. The portal mounts the panel one render
+  // later, so a field with `autoFocus` keeps its focus.
+  useEffect(() => Keyboard.dismiss(), []);
+
   if (!useIsFocused()) return null;
   return (
     <Portal hostName={SHEET_HOST_NAME}>
