@@ -8,6 +8,7 @@ import { createThemedStyles, radii, spacing, useTheme } from "@/themes";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import type { Icon } from "../icon";
+import { useAnnouncement } from "../useAnnouncement";
 
 type NoticeProps = {
   message: string;
@@ -23,6 +24,7 @@ export function Notice({ message, tone = "info", icon, action }: NoticeProps): R
   const isError = tone === "error";
   const NoticeIcon = icon ?? (isError ? CircleAlert : Info);
   const color = isError ? colors.danger : colors.text;
+  useAnnouncement(isError ? message : null);
   return (
     <View style={[styles.notice, isError && styles.error]}>
       <View style={styles.content}>
@@ -30,7 +32,7 @@ export function Notice({ message, tone = "info", icon, action }: NoticeProps): R
         <AppText
           variant="secondary"
           role={isError ? "alert" : undefined}
-          aria-live="polite"
+          aria-live={isError ? undefined : "polite"}
           color={color}
           style={styles.message}
         >

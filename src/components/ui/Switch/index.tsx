@@ -19,19 +19,33 @@ type SwitchProps = {
 };
 
 /** React Native's Android switch is the small Material 2 one, so Android gets a full-size switch. */
-export function Switch(props: SwitchProps): ReactElement {
+export function Switch({
+  "aria-label": accessibilityLabel,
+  value,
+  onValueChange,
+  disabled,
+}: SwitchProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { value, onValueChange, ...touchableProps } = props;
 
   if (Platform.OS === "ios") {
-    const trackColor = { false: colors.strongBorder, true: colors.switchTrack };
-    return <NativeSwitch {...props} trackColor={trackColor} style={styles.native} />;
+    return (
+      <NativeSwitch
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={accessibilityLabel}
+        value={value}
+        onValueChange={onValueChange}
+        disabled={disabled}
+        trackColor={{ false: colors.strongBorder, true: colors.switchTrack }}
+        style={styles.native}
+      />
+    );
   }
   return (
     <Touchable
-      {...touchableProps}
       role="switch"
+      aria-label={accessibilityLabel}
+      disabled={disabled}
       aria-checked={value}
       onPress={() => onValueChange(!value)}
       style={styles.target}

@@ -1,10 +1,11 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from "@gorhom/bottom-sheet";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { createThemedStyles, fonts, maxFontScales, radii, spacing, useTheme } from "@/themes";
 
 import { AppText } from "../AppText";
+import { useAnnouncement } from "../useAnnouncement";
 
 type TextFieldProps = Omit<TextInputProps, "value" | "onChangeText"> & {
   label: string;
@@ -34,6 +35,15 @@ export function TextField({
   const isInSheet = useBottomSheetInternal(true) !== null;
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
 
+  const inputRef = useRef<Pick<TextInput, "focus"> | null | undefined>(null);
+  useAnnouncement(error);
+
+  // iOS applies `selectTextOnFocus` to a `focus()` call, but not to `autoFocus`.
+  const selectsOnMount = inputProps.autoFocus && inputProps.selectTextOnFocus;
+  useEffect(() => {
+    if (selectsOnMount) inputRef.current?.focus();
+  }, [selectsOnMount]);
+
   // A sheet's portal delivers `value` one render late, which would move the native cursor.
   const [text, setText] = useState(value);
   const [previousValue, setPreviousValue] = useState(value);
@@ -56,6 +66,9 @@ export function TextField({
         </AppText>
       )}
       <Input
+        ref={(input: typeof inputRef.current) => {
+          inputRef.current = input;
+        }}
         aria-label={label}
         value={text}
         onChangeText={handleChangeText}
