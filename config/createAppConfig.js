@@ -38,6 +38,8 @@ function createAppConfig(repositoryRoot) {
         "expo-audio",
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
       ],
+      // A right-to-left system language would otherwise mirror bars, fretboards and keyboards.
+      ["expo-localization", { supportsRTL: false }],
       ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
       ["expo-screen-orientation", { initialOrientation: "PORTRAIT_UP" }],
       [
