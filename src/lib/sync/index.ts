@@ -15,7 +15,7 @@ export {
   type SongRepositoryDependencies,
   type SongRepositoryEvent,
 } from "./songRepository";
-export { serializeRecord } from "./storage";
+export { parseRecord, serializeRecord } from "./storage";
 export { SyncEngine, type SyncProgress } from "./syncEngine";
 export { SyncScheduler } from "./syncScheduler";
 export { type Version, versionSchema } from "./version";

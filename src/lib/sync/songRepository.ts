@@ -1,6 +1,6 @@
 import type { Song } from "@/lib/song";
 
-import { EditCounter } from "./editCounter";
+import { EditCounter, isProvisional } from "./editCounter";
 import {
   listStoredSongIds,
   readSongRecords,
@@ -97,6 +97,19 @@ export class SongRepository {
     return song;
   }
 
+  /** Replaces every provisional version with a counted one. Rejects when secure storage fails. */
+  async finalizeVersions(): Promise<void> {
+    // A Map iterator also visits the songs that are created during the awaits.
+    for (const [songId, { version }] of this.records) {
+      if (!isProvisional(version)) continue;
+      await this.editCounter.reserveCounts();
+      const record = this.records.get(songId);
+      if (record) {
+        this.putRecord({ ...record, version: this.editCounter.createVersion(record.version) });
+      }
+    }
+  }
+
   /** Stores songs from the server, except over a pending or unreadable record. */
   applyPulledSongs(changes: readonly VersionedSong[]): void {
     const changedSongIds: string[] = [];
@@ -156,7 +169,8 @@ export class SongRepository {
 
   private async readBatches(): Promise<void> {
     const { storage } = this.dependencies;
-    await this.editCounter.reserveCounts();
+    // After a failure, edits get provisional versions and `finalizeVersions` tries again.
+    await this.editCounter.reserveCounts().catch(() => undefined);
     const songIds = await listStoredSongIds(storage);
     for (let start = 0; start < songIds.length; start += LOAD_BATCH_SIZE) {
       // Lets the UI render and handle input between two batches.

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import type { PullPage, PullPosition, PullResult, PushResult } from "./client";
+import { isProvisional } from "./editCounter";
 import type { VersionedSong } from "./songRecord";
 import type { SongRepository } from "./songRepository";
 import { type ItemStorage, parseRecord, serializeRecord } from "./storage";
@@ -66,7 +67,11 @@ export class SyncEngine {
   /** Returns the cursor to pull from, or null if the epoch changed. */
   private async pushPendingSongs(round: SyncRound, initialCursor: Cursor): Promise<Cursor | null> {
     let cursor = initialCursor;
-    const records = this.repository.listPendingRecords();
+    await this.repository.finalizeVersions();
+    // A song edited during that call may be provisional again; its edit starts another round.
+    const records = this.repository
+      .listPendingRecords()
+      .filter(({ version }) => !isProvisional(version));
     // A version that reached the server but not storage could be overwritten after a restart.
     await this.flushSongs();
     for (let start = 0; start < records.length; start += PUSH_BATCH_SIZE) {

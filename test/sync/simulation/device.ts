@@ -20,7 +20,6 @@ export class Device {
     private readonly options: {
       email: string;
       clockOffsetMs: number;
-      canSecureWritesFail: boolean;
       /** Called with each value that reaches storage. */
       onStored(value: string): void;
     },
@@ -63,14 +62,10 @@ export class Device {
 
   private launchApp(): Device["app"] {
     const process = { isAlive: true, isLoaded: false, isSyncing: false };
-    const storage = this.createStorage(process, this.items, true);
+    const storage = this.createStorage(process, this.items);
     const repository = new SongRepository({
       storage,
-      secureStorage: this.createStorage(
-        process,
-        this.secureItems,
-        this.options.canSecureWritesFail,
-      ),
+      secureStorage: this.createStorage(process, this.secureItems),
       clock: { now: () => this.world.time + this.options.clockOffsetMs },
       createId: () => this.world.createId(),
     });
@@ -78,18 +73,12 @@ export class Device {
     return { process, repository, engine: new SyncEngine(repository, storage) };
   }
 
-  private createStorage(
-    process: AppProcess,
-    items: Map<string, string>,
-    canWritesFail: boolean,
-  ): KeyValueStorage {
+  private createStorage(process: AppProcess, items: Map<string, string>): KeyValueStorage {
     const write = (applyWrite: () => void): Promise<void> =>
       new Promise((resolve, reject) => {
         this.world.eventLoop.addTask(() => {
           if (!process.isAlive) return;
-          if (canWritesFail && this.world.drawFault()) {
-            return reject(new Error("Simulated write failure"));
-          }
+          if (this.world.drawFault()) return reject(new Error("Simulated write failure"));
           applyWrite();
           resolve();
         });

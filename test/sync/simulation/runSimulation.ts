@@ -11,8 +11,6 @@ const SETTLE_PASS_COUNT = 6;
 const EMAIL = "writer@example.com";
 const OTHER_EMAIL = "band@example.com";
 
-type SimulationOptions = { deviceCount: number; canSecureWritesFail: boolean };
-
 type SimulationResult = {
   serverSongs: Song[];
   /** Read from storage after a last restart. */
@@ -90,10 +88,7 @@ function sortSongs(songs: Song[]): Song[] {
 }
 
 /** Runs random edits and faults. The same `seed` gives the same run. */
-export async function runSimulation(
-  seed: number,
-  { deviceCount, canSecureWritesFail }: SimulationOptions,
-): Promise<SimulationResult> {
+export async function runSimulation(seed: number, deviceCount: number): Promise<SimulationResult> {
   const world = new World(seed);
   const editLog = new EditLog();
   const { token } = world.server.createSession(EMAIL);
@@ -103,7 +98,6 @@ export async function runSimulation(
     (_, index) =>
       new Device(world, {
         email: EMAIL,
-        canSecureWritesFail,
         clockOffsetMs: (index - 1) * DAY_MS,
         onStored: (value) => editLog.recordStoredValue(value),
       }),

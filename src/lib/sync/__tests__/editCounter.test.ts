@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createFakeStorage, type FakeStorage } from "@test/fakes/storage";
 
-import { COUNTS_PER_LAUNCH, EditCounter } from "../editCounter";
+import { COUNTS_PER_RESERVATION, EditCounter, isProvisional } from "../editCounter";
 
 async function launchCounter(secureStorage: FakeStorage) {
   const counter = new EditCounter(secureStorage, randomUUID);
@@ -21,22 +21,28 @@ test("the next launch keeps the device id and continues above the reservation", 
   const { deviceId } = (await launchCounter(secureStorage)).createVersion(undefined);
   expect((await launchCounter(secureStorage)).createVersion(undefined)).toEqual({
     deviceId,
-    vector: { [deviceId]: COUNTS_PER_LAUNCH + 1 },
+    vector: { [deviceId]: COUNTS_PER_RESERVATION + 1 },
   });
 });
 
 test("a reservation that cannot be saved is not used", async () => {
   const secureStorage = createFakeStorage();
-  const { deviceId } = (await launchCounter(secureStorage)).createVersion(undefined);
   secureStorage.failsWrites = true;
-  expect((await launchCounter(secureStorage)).createVersion(undefined).deviceId).not.toBe(deviceId);
+  const counter = new EditCounter(secureStorage, randomUUID);
+  await expect(counter.reserveCounts()).rejects.toThrow("failsWrites");
+  expect(isProvisional(counter.createVersion(undefined))).toBe(true);
 });
 
-test("an exhausted reservation continues under a new device id", async () => {
+test("an exhausted reservation is renewed under the same device id", async () => {
   const counter = await launchCounter(createFakeStorage());
-  const deviceIds = Array.from(
-    { length: COUNTS_PER_LAUNCH + 1 },
-    () => counter.createVersion(undefined).deviceId,
+  const versions = Array.from({ length: COUNTS_PER_RESERVATION + 1 }, () =>
+    counter.createVersion(undefined),
   );
-  expect(deviceIds.lastIndexOf(deviceIds[0]!)).toBe(COUNTS_PER_LAUNCH - 1);
+  expect(versions.findIndex(isProvisional)).toBe(COUNTS_PER_RESERVATION);
+
+  await counter.reserveCounts();
+
+  expect(counter.createVersion(undefined).vector).toEqual({
+    [versions[0].deviceId]: COUNTS_PER_RESERVATION + 1,
+  });
 });
