@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/ui";
@@ -25,10 +25,25 @@ export function SignInScreen(): ReactElement {
   const setEnabled = useSyncStore((state) => state.setEnabled);
   const [step, setStep] = useState<Step>({ name: "email", email: account?.email ?? "" });
   const { email } = step;
+  const isSignedInRef = useRef(false);
+
+  // Android's back button and iOS's swipe take the same path as the top bar's Back.
+  usePreventRemove(step.name !== "email", ({ data }) => {
+    if (step.name === "code" && !isSignedInRef.current) {
+      setStep({ name: "email", email });
+      return;
+    }
+    if (step.name === "accountSwitch" && !isSignedInRef.current) {
+      discardSession(step.session);
+      setEnabled(false);
+    }
+    navigation.dispatch(data.action);
+  });
 
   async function completeSignIn(session: Session): Promise<void> {
     try {
       await signIn(email, session);
+      isSignedInRef.current = true;
       showToast(t("signIn.signedIn", { email }));
       // The user may have left while the request was running.
       if (navigation.isFocused()) navigation.goBack();
@@ -44,12 +59,6 @@ export function SignInScreen(): ReactElement {
     else setStep({ name: "accountSwitch", email, previousEmail: account.email, session });
   }
 
-  function declineAccountSwitch(session: Session): void {
-    discardSession(session);
-    setEnabled(false);
-    navigation.goBack();
-  }
-
   switch (step.name) {
     case "email":
       return (
@@ -60,20 +69,14 @@ export function SignInScreen(): ReactElement {
         />
       );
     case "code":
-      return (
-        <CodeStep
-          email={email}
-          onVerified={handleVerified}
-          onBack={() => setStep({ name: "email", email })}
-        />
-      );
+      return <CodeStep email={email} onVerified={handleVerified} onBack={navigation.goBack} />;
     case "accountSwitch":
       return (
         <AccountSwitchStep
           previousEmail={step.previousEmail}
           email={email}
           onConfirm={() => void completeSignIn(step.session)}
-          onDecline={() => declineAccountSwitch(step.session)}
+          onDecline={navigation.goBack}
         />
       );
   }

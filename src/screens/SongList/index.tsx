@@ -98,7 +98,11 @@ export function SongListScreen(): ReactElement {
         ListFooterComponent={
           <>
             {loadStatus === "loading" && (
-              <ActivityIndicator aria-label={t("loading")} color={colors.secondaryText} />
+              <ActivityIndicator
+                accessible
+                accessibilityLabel={t("loading")}
+                color={colors.secondaryText}
+              />
             )}
             <SyncStatusLine />
           </>
