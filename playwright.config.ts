@@ -7,9 +7,8 @@ const APP_PORT = 8081;
 export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.ts",
-  outputDir: `${__dirname}/test-results/${process.pid}`,
   fullyParallel: true,
-  workers: 1,
+  workers: "50%",
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },

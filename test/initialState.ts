@@ -22,7 +22,7 @@ export function toStorageItems(state: InitialState): Record<string, string> {
   return {
     [SETTINGS_KEY]: serializeRecord(settings),
     [SELECTION_KEY]: serializeRecord({ ...DEFAULT_SELECTION, ...state.selection }),
-    [FAKE_BILLING_STORAGE_KEY]: JSON.stringify(state.billing ?? {}),
+    [FAKE_BILLING_STORAGE_KEY]: JSON.stringify({ subscription: "active", ...state.billing }),
     ...Object.fromEntries((state.songs ?? []).map(toSongEntry)),
     ...state.storageItems,
   };

@@ -1,6 +1,6 @@
 import type * as z from "zod/mini";
 
-import { parseRecord, serializeRecord } from "@/lib/sync/storage";
+import { parseRecord, serializeRecord } from "@/lib/sync";
 import type { SecureStorage } from "@/services/storage";
 
 type PersistedRecord<Value> = {
@@ -40,4 +40,3 @@ export function createPersistedRecord<Value extends object>(
     },
   };
 }
-export { serializeRecord };

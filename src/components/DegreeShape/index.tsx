@@ -5,7 +5,7 @@ import type { HarmonicFunction } from "@/lib/theory";
 import type { ScaleDegree } from "@/themes";
 
 /** Each function takes the shape of its defining degree; chromatic chords take the circle. */
-export const FUNCTION_DEGREES: Record<HarmonicFunction, ScaleDegree> = {
+const FUNCTION_DEGREES: Record<HarmonicFunction, ScaleDegree> = {
   tonic: 1,
   subdominant: 4,
   dominant: 5,
