@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",
+    paddingVertical: spacing.xs,
     columnGap: spacing.sm,
   },
   name: { flexShrink: 1 },

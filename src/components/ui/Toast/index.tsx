@@ -46,6 +46,8 @@ export function ToastHost(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
+    // It covers the top bar, whose buttons stay usable.
+    pointerEvents: "none",
     maxWidth: 420,
     marginHorizontal: spacing.gutter,
     paddingHorizontal: spacing.gutter + 2,

@@ -28,43 +28,53 @@ export function ChordSheetHeader({
   const { t } = useTranslation("editor");
   const { colors, harmony } = useTheme();
   return (
-    <View style={styles.header}>
-      <IconButton
-        icon={ChevronLeft}
-        aria-label={t("chord.previous")}
-        disabled={!onPrevious}
-        onPress={() => onPrevious?.()}
-      />
-      <View style={styles.titles}>
-        <View
-          accessible
-          role="heading"
-          aria-live="polite"
-          aria-label={label?.spokenLabel ?? t("chord.choose")}
-          style={styles.chord}
-        >
-          <AppText
-            variant="title"
-            color={label ? colors.text : colors.secondaryText}
-            style={styles.symbol}
+    <View>
+      <View style={styles.header}>
+        <IconButton
+          icon={ChevronLeft}
+          aria-label={t("chord.previous")}
+          disabled={!onPrevious}
+          onPress={() => onPrevious?.()}
+        />
+        <View style={styles.titles}>
+          <View
+            accessible
+            role="heading"
+            aria-live="polite"
+            aria-label={label?.spokenLabel ?? t("chord.choose")}
+            style={styles.chord}
           >
-            {label?.symbol ?? t("chord.choose")}
-          </AppText>
-          {label && (
-            <AppText variant="control" color={harmony[label.harmonicFunction].text}>
-              {label.numeral}
+            <AppText
+              variant="title"
+              color={label ? colors.text : colors.secondaryText}
+              style={styles.symbol}
+            >
+              {label?.symbol ?? t("chord.choose")}
             </AppText>
-          )}
+            {label && (
+              <AppText variant="control" color={harmony[label.harmonicFunction].text}>
+                {label.numeral}
+              </AppText>
+            )}
+          </View>
         </View>
-        <AppText variant="secondary" isCentered numberOfLines={2} maxFontSizeMultiplier={1.4}>
-          {details}
-        </AppText>
+        <IconButton
+          icon={onNext ? ChevronRight : Plus}
+          aria-label={t(onNext ? "chord.next" : "chord.addBar")}
+          onPress={onNext ?? onAddBar}
+        />
       </View>
-      <IconButton
-        icon={onNext ? ChevronRight : Plus}
-        aria-label={t(onNext ? "chord.next" : "chord.addBar")}
-        onPress={onNext ?? onAddBar}
-      />
+      {/* One line, so that the chords below stay under the thumb from bar to bar. */}
+      <AppText
+        variant="secondary"
+        isCentered
+        numberOfLines={1}
+        ellipsizeMode="head"
+        maxFontSizeMultiplier={1.3}
+        style={styles.details}
+      >
+        {details}
+      </AppText>
     </View>
   );
 }
@@ -79,5 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     columnGap: 6,
   },
+  details: { marginTop: -2 },
   symbol: { fontSize: 24, lineHeight: 30 },
 });

@@ -14,6 +14,7 @@ import { spacing } from "@/themes";
 
 import type { BarSheetProps } from "../BarMenuSheet";
 import type { OpenEditorSheet } from "../editorSheet";
+import { BarStrip } from "./BarStrip";
 import { ChordSheetHeader } from "./ChordSheetHeader";
 import { DiatonicChords } from "./DiatonicChords";
 import { NoteGrid } from "./NoteGrid";
@@ -21,7 +22,7 @@ import { QualityGrid } from "./QualityGrid";
 import { useChordEditing } from "./useChordEditing";
 
 export function ChordSheet(props: BarSheetProps & { onOpenSheet: OpenEditorSheet }): ReactElement {
-  const { song, position, onOpenSheet, onClose } = props;
+  const { song, section, position, onOpenSheet, onClose } = props;
   const { t } = useTranslation(["editor", "common"]);
   const key = getSongKey(song);
   const notation = useNotation(key, song.transposition);
@@ -68,6 +69,7 @@ export function ChordSheet(props: BarSheetProps & { onOpenSheet: OpenEditorSheet
         isFullHeight
         onClose={onClose}
       >
+        <BarStrip section={section} barIndex={position.barIndex} notation={notation} />
         <MiniPiano notes={editing.notes} concertKey={key} chord={chord} height={46} />
         <DiatonicChords song={song} chord={chord} onSelect={selectChord} />
         <SectionLabel symbol={previousChord && notation.describeChord(previousChord).symbol}>
