@@ -13,13 +13,13 @@ import { SyncAccountScreen } from "@/screens/SyncAccount";
 import { TheoryCardScreen } from "@/screens/TheoryCard";
 import { TheoryHubScreen } from "@/screens/TheoryHub";
 
+import { FloatingTabBar } from "./FloatingTabBar";
 import type {
   ScalesStackParams,
   SettingsStackParams,
   TabParams,
   TheoryStackParams,
 } from "./routes";
-import { TabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const ScalesStack = createNativeStackNavigator<ScalesStackParams>();
@@ -59,7 +59,10 @@ function SettingsTab(): ReactElement {
 
 export function HomeTabs(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
       <Tabs.Screen name="Songs" component={SongListScreen} />
       <Tabs.Screen name="Circle" component={CircleScreen} />
       <Tabs.Screen name="Scales" component={ScalesTab} />

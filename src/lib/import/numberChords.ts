@@ -1,5 +1,5 @@
 import {
-  type ChordMatch,
+  type SymbolReading,
   type Key,
   matchQuality,
   MODE_SEMITONES,
@@ -37,7 +37,7 @@ function getDegreeRoot(accidental: string, numeral: string, key: Key): PitchClas
  *
  * @example matchNumberChord("2m7", cMajor)?.chord // { root: 2, quality: "m7", bass: null }
  */
-export function matchNumberChord(symbol: string, key: Key): ChordMatch | null {
+export function matchNumberChord(symbol: string, key: Key): SymbolReading | null {
   if (symbol.length > MAX_SYMBOL_LENGTH) return null;
   const [, accidental = "", numeral, suffix = "", slashAccidental = "", slashNumeral] =
     SYMBOL_PATTERN.exec(normaliseSymbol(symbol)) ?? [];

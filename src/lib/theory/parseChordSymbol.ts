@@ -3,7 +3,7 @@ import { matchQuality } from "./matchQuality";
 import { type NoteNameSystem, type PitchClass, toPitchClass } from "./notes";
 
 /** `isExact` is false where the symbol's tones were simplified to the nearest quality. */
-export type ChordMatch = { chord: Chord; isExact: boolean };
+export type SymbolReading = { chord: Chord; isExact: boolean };
 
 const MAX_SYMBOL_LENGTH = 32;
 
@@ -75,7 +75,7 @@ function matchNote(
 }
 
 /** Like `parseChordSymbol`, and also reports whether the chord has exactly the symbol's tones. */
-export function matchChordSymbol(symbol: string, noteNames: NoteNameSystem): ChordMatch | null {
+export function matchChordSymbol(symbol: string, noteNames: NoteNameSystem): SymbolReading | null {
   // "♭7" is a scale degree, although it normalises to the lower-case chord "b7".
   if (symbol.length > MAX_SYMBOL_LENGTH || symbol.trimStart().startsWith("♭")) return null;
   const text = normaliseSymbol(symbol);

@@ -5,7 +5,7 @@ import { type Billing, BillingRefusedError, type Plan } from "@/services/billing
 import type { Clock } from "@/services/clock";
 import type { SecureStorage } from "@/services/storage";
 
-const STORAGE_KEY = "deviceTrial";
+const TRIAL_KEY = "deviceTrial";
 const TRIAL_PLAN: Plan = { id: "device-trial", trialDays: 7, price: null };
 
 const trialRecordSchema = z.object({ formatVersion: z.literal(1), startedAt: z.number() });
@@ -31,7 +31,7 @@ export class DeviceTrialBilling implements Billing {
       throw new BillingRefusedError(`planId "${planId}" is not available on this device`);
     }
     const record: TrialRecord = { formatVersion: 1, startedAt: this.clock.now() };
-    await this.secureStorage.setItem(STORAGE_KEY, JSON.stringify(record));
+    await this.secureStorage.setItem(TRIAL_KEY, JSON.stringify(record));
     return this.getEntitlement();
   }
 
@@ -56,7 +56,7 @@ export class DeviceTrialBilling implements Billing {
 
   /** Rejects on an invalid record, so that it is neither overwritten nor read as "no trial yet". */
   private async readTrialRecord(): Promise<TrialRecord | null> {
-    const json = await this.secureStorage.getItem(STORAGE_KEY);
+    const json = await this.secureStorage.getItem(TRIAL_KEY);
     return json === null ? null : trialRecordSchema.parse(JSON.parse(json));
   }
 }

@@ -26,7 +26,7 @@ const TAB_ICONS: Record<keyof TabParams, Icon> = {
 const BAR_ROLE: ViewProps =
   Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
