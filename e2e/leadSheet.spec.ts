@@ -1,5 +1,3 @@
-import { execFileSync } from "node:child_process";
-
 import { expect, type Page, test } from "@playwright/test";
 import { createSong } from "@test/songs/createSong";
 
@@ -8,8 +6,7 @@ import { WEBKIT_PRINT_SCALE } from "@/lib/export/leadSheet/metrics";
 import type { Song } from "@/lib/song";
 
 import { launchApp, openSong, press } from "./support/app";
-
-type PrintedPdf = { info: string; pageTexts: string[] };
+import { printPdf, shareLeadSheet } from "./support/leadSheet";
 
 const WIDEST_BAR = "F#m7b5/C Bbmaj7#11/F Ebmadd9/Gb Ab9sus4/Db";
 
@@ -27,23 +24,7 @@ async function openLeadSheet(page: Page, song: Song): Promise<Page> {
   await openSong(page, song.title);
   await press(page, "Export");
   await press(page, "Roman numerals", "switch");
-  const [popup] = await Promise.all([page.waitForEvent("popup"), press(page, "Share PDF")]);
-  await popup.waitForLoadState();
-  // The browser stand-in's own tab is busy with its print dialog.
-  const tab = await page.context().newPage();
-  await tab.setContent(await popup.content());
-  return tab;
-}
-
-async function printPdf(tab: Page, scale = 1): Promise<PrintedPdf> {
-  const path = test.info().outputPath(`lead-sheet-${scale}.pdf`);
-  await tab.pdf({ path, scale, preferCSSPageSize: true });
-  const text = execFileSync("pdftotext", ["-raw", path, "-"], { encoding: "utf8" });
-  return {
-    info: execFileSync("pdfinfo", [path], { encoding: "utf8" }),
-    // pdftotext ends every page with a form feed.
-    pageTexts: text.split("\f").slice(0, -1),
-  };
+  return shareLeadSheet(page);
 }
 
 test("a song prints as one A4 page with its title and chord symbols", async ({ page }) => {
