@@ -1,4 +1,4 @@
-import type { Instrument, Range, StringInstrument } from "./types";
+import type { ChordShapeInstrument, Instrument, Range, StringInstrument } from "./types";
 
 type StringInstrumentSpecification = {
   hasFrets: boolean;
@@ -58,6 +58,6 @@ export function getPlayableRange(instrument: Instrument): Range {
   return { min: openStringMidi.min, max: openStringMidi.max + maxFret };
 }
 
-export function hasChordShapes(instrument: Instrument): instrument is "guitar" | "ukulele" {
+export function hasChordShapes(instrument: Instrument): instrument is ChordShapeInstrument {
   return instrument === "guitar" || instrument === "ukulele";
 }

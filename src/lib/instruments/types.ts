@@ -10,6 +10,7 @@ export const INSTRUMENTS = [
 
 export type Instrument = (typeof INSTRUMENTS)[number];
 export type StringInstrument = Exclude<Instrument, "piano">;
+export type ChordShapeInstrument = Extract<Instrument, "guitar" | "ukulele">;
 
 export type Tuning = {
   id: string;

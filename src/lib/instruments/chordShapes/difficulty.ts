@@ -1,19 +1,23 @@
-import type { Grip } from "./fingering";
+import { getBassIndex, type Grip } from "./fingering";
 import { countBits, FULL_STRUM_STRING_COUNT } from "./tones";
 import type { Frets, SearchSpace } from "./types";
 
 /** Each weight is relative to placing one finger. */
 const COSTS = {
   finger: 1,
-  barre: 1.2,
+  barre: 1.6,
   /** For each fret between the nut and the hand. */
   position: 0.5,
-  /** By the distance between the lowest and the highest fretted note. */
-  span: [0, 0.1, 0.5, 2],
+  /** By the distance between the lowest and the highest fretted note. Ukulele frets are closer. */
+  span: { guitar: [0, 0.1, 0.5, 4], ukulele: [0, 0.1, 0.5, 2.2] },
   /** Two fingers far apart on the lowest fret, with the others reaching between them. */
   splitFingers: 2,
   /** Fingers that stretch two or more frets on both sides of the index finger. */
   doubleStretch: 2.5,
+  /** A bass finger two or more frets above the finger on the next string. */
+  reverseStretch: 2,
+  /** For each open string between two fretted ones, which both fingers must arch clear of. */
+  enclosedOpenString: 0.15,
   /** For each string that the strum starts above. */
   skippedString: 0.7,
   /** For each muted string that the strum passes over. */
@@ -24,7 +28,7 @@ const COSTS = {
   voiceCrossing: 1,
   /** A second or a fourth directly above the root, in the bass register. */
   unclearBass: 1.3,
-  omittedTone: 0.6,
+  omittedTone: 1.1,
 };
 
 const OPEN_POSITION_MAX_FRET = 3;
@@ -55,17 +59,28 @@ function hasDoubleStretch(frets: Frets, { lowestFret }: Grip): boolean {
   );
 }
 
-function getHandCost(grip: Grip): number {
+function hasReverseStretch(frets: Frets, { barre }: Grip): boolean {
+  const bassIndex = getBassIndex(frets);
+  const bassFret = frets[bassIndex] ?? 0;
+  const nextFret = frets[bassIndex + 1] ?? 0;
+  return !barre && nextFret > 0 && bassFret >= nextFret + 2;
+}
+
+function countEnclosedOpenStrings(frets: Frets): number {
+  return frets.filter((fret, index) => fret === 0 && frets[index - 1] && frets[index + 1]).length;
+}
+
+function getHandCost(grip: Grip, { instrument }: SearchSpace): number {
   return (
     grip.fingerCount * COSTS.finger +
     getPositionCost(grip.lowestFret) +
-    (COSTS.span[grip.highestFret - grip.lowestFret] ?? Infinity) +
+    (COSTS.span[instrument][grip.highestFret - grip.lowestFret] ?? Infinity) +
     (grip.barre ? COSTS.barre : 0)
   );
 }
 
 function getStrumCost(frets: Frets, grip: Grip, strumStringCount: number): number {
-  const bassIndex = frets.findIndex((fret) => fret !== null);
+  const bassIndex = getBassIndex(frets);
   // The extra low strings of a 7- or 8-string guitar are skipped for free.
   const extraStringCount = Math.max(0, frets.length - FULL_STRUM_STRING_COUNT);
   const reach = Math.max(0, grip.highestFret - OPEN_POSITION_MAX_FRET);
@@ -110,12 +125,15 @@ export function getDifficulty(
   soundingMask: number,
   limit: number,
 ): number {
-  const baseCost = getHandCost(grip) + getStrumCost(frets, grip, space.tones.strumStringCount);
+  const baseCost =
+    getHandCost(grip, space) + getStrumCost(frets, grip, space.tones.strumStringCount);
   if (baseCost >= limit) return Infinity;
   return (
     baseCost +
     (hasSplitFingers(frets, grip) ? COSTS.splitFingers : 0) +
     (hasDoubleStretch(frets, grip) ? COSTS.doubleStretch : 0) +
+    (hasReverseStretch(frets, grip) ? COSTS.reverseStretch : 0) +
+    countEnclosedOpenStrings(frets) * COSTS.enclosedOpenString +
     getVoicingCost(frets, space) +
     countBits(space.tones.allowedMask & ~soundingMask) * COSTS.omittedTone
   );

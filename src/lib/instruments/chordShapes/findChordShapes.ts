@@ -3,7 +3,7 @@ import type { Chord } from "@/lib/theory";
 import { hasChordShapes, STRING_INSTRUMENTS } from "../specifications";
 import type { Tuning } from "../types";
 import { getDifficulty, getPositionCost } from "./difficulty";
-import { assignFingers, findGrip, type Grip } from "./fingering";
+import { assignFingers, findGrip, getBassIndex, type Grip } from "./fingering";
 import { visitShapes } from "./search";
 import { getToneRequirements } from "./tones";
 import type { ChordShape, Frets, SearchSpace } from "./types";
@@ -13,10 +13,6 @@ const MAX_SHAPE_COUNT = 6;
 const MAX_POSITION = 12;
 
 type Candidate = { frets: Frets; grip: Grip; difficulty: number };
-
-function getBassIndex(frets: Frets): number {
-  return frets.findIndex((fret) => fret !== null);
-}
 
 /** Whether `frets` is `original` with one or more strings above the bass muted. */
 function isMutedVariant(frets: Frets, original: Frets): boolean {
@@ -54,6 +50,7 @@ function findEasiestShapes(
 ): ChordShape[] {
   if (!hasChordShapes(instrument)) return [];
   const space: SearchSpace = {
+    instrument,
     strings: strings.map((openMidi) => openMidi + capoFret),
     tones: getToneRequirements(chord, instrument),
     maxFret: STRING_INSTRUMENTS[instrument].maxFret - capoFret,

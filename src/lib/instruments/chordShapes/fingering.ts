@@ -10,6 +10,11 @@ export type Grip = {
   barre: Barre | null;
 };
 
+/** The index of the first string that sounds. */
+export function getBassIndex(frets: Frets): number {
+  return frets.findIndex((fret) => fret !== null);
+}
+
 /** The index finger lies across every higher string, so none is open, and it mutes none. */
 function findBarre(frets: Frets, lowestFret: number): Barre | null {
   const firstStringIndex = frets.indexOf(lowestFret);

@@ -1,5 +1,7 @@
 import type { PitchClass } from "@/lib/theory";
 
+import type { ChordShapeInstrument } from "../types";
+
 /** The masks hold one bit for each pitch class. */
 export type ToneRequirements = {
   root: PitchClass;
@@ -12,7 +14,12 @@ export type ToneRequirements = {
 };
 
 /** `strings` and `maxFret` already allow for the capo. */
-export type SearchSpace = { strings: readonly number[]; maxFret: number; tones: ToneRequirements };
+export type SearchSpace = {
+  instrument: ChordShapeInstrument;
+  strings: readonly number[];
+  maxFret: number;
+  tones: ToneRequirements;
+};
 
 /** One entry a string, in the tuning's order: a fret counted from the capo, or null when muted. */
 export type Frets = readonly (number | null)[];
