@@ -3,7 +3,7 @@ import type { ScaleDefinition } from "./types";
 export const MODAL_SCALES: readonly ScaleDefinition[] = [
   { name: "Dorian", tonalName: "dorian", aliases: ["minor ♮6", "Kafi"] },
   { name: "Phrygian", tonalName: "phrygian", aliases: ["minor ♭2", "Bhairavi", "Kurd"] },
-  { name: "Lydian", tonalName: "lydian", aliases: ["major ♯4", "major ♯11", "Kalyan"] },
+  { name: "Lydian", tonalName: "lydian", aliases: ["major ♯4", "major ♯11", "Kalyan", "Yaman"] },
   { name: "Mixolydian", tonalName: "mixolydian", aliases: ["dominant", "major ♭7", "Khamaj"] },
   { name: "Locrian", tonalName: "locrian", aliases: ["Phrygian ♭5"] },
   {
@@ -14,7 +14,7 @@ export const MODAL_SCALES: readonly ScaleDefinition[] = [
   {
     name: "Dorian ♯4",
     tonalName: "dorian #4",
-    aliases: ["Ukrainian Dorian", "Romanian minor", "Dorian ♯11"],
+    aliases: ["Ukrainian Dorian", "Romanian minor", "Nikriz", "Dorian ♯11"],
   },
   { name: "Locrian ♮6", tonalName: "locrian 6", aliases: ["Locrian ♮13"] },
   {

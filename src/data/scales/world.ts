@@ -15,8 +15,8 @@ export const WORLD_SCALES: readonly ScaleDefinition[] = [
   { name: "Neapolitan minor", tonalName: "neapolitan minor", aliases: ["harmonic minor ♭2"] },
   { name: "Neapolitan major", tonalName: "neapolitan major", aliases: ["melodic minor ♭2"] },
   { name: "Persian", tonalName: "persian", aliases: ["double harmonic ♭5"] },
-  { name: "Oriental", tonalName: "oriental", aliases: ["Mixolydian ♭2 ♭5", "Tsinganikos"] },
-  { name: "Spanish eight-tone", intervals: "1P 2m 3m 3M 4P 5d 6m 7m", aliases: ["Espla"] },
+  { name: "Tsinganikos", tonalName: "oriental", aliases: ["Oriental", "Mixolydian ♭2 ♭5"] },
+  { name: "Spanish eight-tone", intervals: "1P 2m 3m 3M 4P 5d 6m 7m", aliases: ["Esplá’s scale"] },
   { name: "flamenco", tonalName: "spanish heptatonic", aliases: ["Spanish Phrygian"] },
   { name: "Hirajōshi", tonalName: "hirajoshi", aliases: ["Aeolian pentatonic"] },
   { name: "In", tonalName: "kumoijoshi", aliases: ["Miyako-bushi", "Sakura", "Kumoijōshi"] },
@@ -42,6 +42,10 @@ export const WORLD_SCALES: readonly ScaleDefinition[] = [
   { name: "Hamsadhwani", intervals: "1P 2M 3M 5P 7M", aliases: ["raga Hansadhvani"] },
   { name: "Abhogi", intervals: "1P 2M 3m 4P 6M", aliases: ["raga Abhogi"] },
   { name: "Chandrakauns", intervals: "1P 3m 4P 6m 7M", aliases: ["raga Chandrakauns"] },
-  { name: "Piongio", tonalName: "piongio", aliases: ["P’yŏngjo", "Mixolydian hexatonic"] },
-  { name: "Ichikotsuchō", intervals: "1P 2M 3M 4P 4A 5P 6M 7M", aliases: ["Ichikosucho"] },
+  { name: "P’yŏngjo", tonalName: "piongio", aliases: ["Piongio", "Mixolydian hexatonic"] },
+  {
+    name: "Ichikotsuchō",
+    intervals: "1P 2M 3M 4P 4A 5P 6M 7M",
+    aliases: ["Ichikosucho", "major-Lydian"],
+  },
 ];
