@@ -14,11 +14,11 @@ type CircleCenterProps = {
   subtitle: string;
   spokenLabel: string;
   scale: number;
-  /** Hides the arrows that pass behind the text. */
-  isOpaque: boolean;
   /** Leaves room for a diminished cell beside the title. */
   isNarrow: boolean;
   onPress?: () => void;
+  /** The screen reader's alternative to the rotation gestures: 1 is a fifth up, -1 a fifth down. */
+  onRotate: (stepCount: number) => void;
 };
 
 const TITLE_WIDTH = 110;
@@ -29,22 +29,21 @@ export function CircleCenter({
   subtitle,
   spokenLabel,
   scale,
-  isOpaque,
   isNarrow,
   onPress,
+  onRotate,
 }: CircleCenterProps): ReactElement {
   const { t } = useTranslation("circle");
   const { colors } = useTheme();
   const diameter = 2 * RINGS.diminished.innerRadius * scale;
   const offset = (VIEW_BOX_SIZE * scale - diameter) / 2;
   const frame = [styles.center, { left: offset, top: offset, width: diameter, height: diameter }];
-  const backgroundColor = isOpaque ? colors.background : undefined;
   const content = (
     <View style={[styles.content, { width: TITLE_WIDTH * scale }]}>
       <AppText
         variant="title"
         allowFontScaling={false}
-        style={[getScaledFont(isNarrow ? 16 : 19, scale), { backgroundColor }]}
+        style={getScaledFont(isNarrow ? 16 : 19, scale)}
       >
         {title}
       </AppText>
@@ -54,7 +53,7 @@ export function CircleCenter({
         isCentered
         style={[
           getScaledFont(11.5, scale),
-          { backgroundColor, maxWidth: SUBTITLE_WIDTH * scale, marginTop: 2 * scale },
+          { maxWidth: SUBTITLE_WIDTH * scale, marginTop: 2 * scale },
         ]}
       >
         {subtitle}
@@ -68,6 +67,13 @@ export function CircleCenter({
     <Touchable
       aria-label={t("circle.keyButton", { key: spokenLabel })}
       onPress={onPress}
+      accessibilityActions={[
+        { name: "rotateUp", label: t("circle.rotateUp") },
+        { name: "rotateDown", label: t("circle.rotateDown") },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onRotate(nativeEvent.actionName === "rotateUp" ? 1 : -1)
+      }
       style={[frame, { paddingTop: 10 * scale }]}
     >
       {content}

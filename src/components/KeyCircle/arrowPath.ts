@@ -2,18 +2,23 @@ import { type CirclePosition, type CircleRing, countCircleSteps } from "@/lib/th
 
 import { formatPoint, getMiddleRadius, type Point, RINGS, STEP_DEGREES, toPoint } from "./geometry";
 
+export type PositionPair = { from: CirclePosition; to: CirclePosition };
+export type ArrowPaths = { shaft: string; head: string };
+
 const HEAD_LENGTH = 6.5;
 const HEAD_HALF_WIDTH = 3.6;
+const CORNER_RADIUS = 10;
+const HALF_STEP_DEGREES = STEP_DEGREES / 2;
 /** An arrow ends this far to the side of a wedge's axis, clear of the label. */
 const END_OFFSET_DEGREES = 10.5;
 /** An arrow ends this far inside a wedge's edge. */
 const END_DEPTH = 10;
-/** A curved arrow starts nearer the edge, so that it cannot cover the head of one that arrives. */
-const CURVE_START_DEPTH = 2;
 /** Separates the two opposite arrows between neighbours on one ring. */
 const DIRECTION_OFFSET = 6;
-/** The radius of a curved arrow's control points, inside the rings and outside the centre label. */
-const CONTROL_RADIUS = 60;
+/** Routed arrows run along these radii, between the minor ring and the centre label. */
+const OUTER_TRACK_RADIUS = 69;
+const TRACK_SPACING = 6;
+const TRACK_COUNT = 3;
 
 /** The radius within `ring` that is nearest to `radius`. */
 function clampToRing(radius: number, ring: CircleRing): number {
@@ -31,50 +36,99 @@ function findStraightRadius(from: CircleRing, to: CircleRing, stepCount: number)
   return distance === 2 && from === "major" ? RINGS.major.innerRadius : null;
 }
 
-/** `tail` is a point behind `tip` on the arrow's final direction. */
-function buildHead(tail: Point, tip: Point): { base: Point; path: string } {
-  const length = Math.hypot(tip.x - tail.x, tip.y - tail.y);
-  const direction = { x: (tip.x - tail.x) / length, y: (tip.y - tail.y) / length };
-  const getBasePoint = (side: number): Point => ({
-    x: tip.x - direction.x * HEAD_LENGTH - side * direction.y * HEAD_HALF_WIDTH,
-    y: tip.y - direction.y * HEAD_LENGTH + side * direction.x * HEAD_HALF_WIDTH,
-  });
-  const corners = [tip, getBasePoint(1), getBasePoint(-1)];
-  return { base: getBasePoint(0), path: `M${corners.map(formatPoint).join("L")}Z` };
-}
-
-/**
- * The SVG paths of an arrow between two different wedges: straight between near ones, and curved
- * through the middle of the circle between far ones.
- */
-export function buildArrowPaths(
-  from: CirclePosition,
-  to: CirclePosition,
-): { shaft: string; head: string } {
+/** The two ends of a straight arrow, or null when it would cross a label. */
+function findStraightRoute({ from, to }: PositionPair): Point[] | null {
   const stepCount = countCircleSteps(from.index, to.index);
-  const straightRadius = findStraightRadius(from.ring, to.ring, stepCount);
-  const startRadius =
-    straightRadius === null
-      ? RINGS[from.ring].innerRadius + CURVE_START_DEPTH
-      : clampToRing(straightRadius, from.ring);
-  const endRadius = clampToRing(straightRadius ?? CONTROL_RADIUS, to.ring);
+  const radius = findStraightRadius(from.ring, to.ring, stepCount);
+  if (radius === null) return null;
+  const startRadius = clampToRing(radius, from.ring);
+  const endRadius = clampToRing(radius, to.ring);
   // At one index, an inward arrow passes the labels on one side and an outward arrow on the other.
   const startSide = Math.sign(stepCount || startRadius - endRadius);
   const endSide = stepCount === 0 ? startSide : -startSide;
-  const startDegrees = from.index * STEP_DEGREES + startSide * END_OFFSET_DEGREES;
-  const endDegrees = to.index * STEP_DEGREES + endSide * END_OFFSET_DEGREES;
-  const start = toPoint(startRadius, startDegrees);
-  const tip = toPoint(endRadius, endDegrees);
+  return [
+    toPoint(startRadius, from.index * STEP_DEGREES + startSide * END_OFFSET_DEGREES),
+    toPoint(endRadius, to.index * STEP_DEGREES + endSide * END_OFFSET_DEGREES),
+  ];
+}
 
-  if (straightRadius !== null) {
-    const { base, path } = buildHead(start, tip);
-    return { shaft: `M${formatPoint(start)}L${formatPoint(base)}`, head: path };
+/** From inside a wedge to the track, on its clockwise (`side` 1) or anticlockwise (-1) edge. */
+function listExitPoints({ ring, index }: CirclePosition, side: number, radius: number): Point[] {
+  const axisDegrees = index * STEP_DEGREES;
+  const edgeDegrees = axisDegrees + side * HALF_STEP_DEGREES;
+  const end = toPoint(clampToRing(radius, ring), axisDegrees + side * END_OFFSET_DEGREES);
+  switch (ring) {
+    case "major":
+      return [end, toPoint(RINGS.major.innerRadius - 4, edgeDegrees), toPoint(radius, edgeDegrees)];
+    case "minor":
+      return [end, toPoint(radius, edgeDegrees)];
+    case "diminished":
+      return [end];
   }
-  // A diminished cell reaches inside `CONTROL_RADIUS`, so its control point moves further in.
-  const getControlPoint = (radius: number, degrees: number): Point =>
-    toPoint(Math.min(CONTROL_RADIUS, radius - 2 * END_DEPTH), degrees);
-  const endControl = getControlPoint(endRadius, endDegrees);
-  const { base, path } = buildHead(endControl, tip);
-  const curvePoints = [getControlPoint(startRadius, startDegrees), endControl, base];
-  return { shaft: `M${formatPoint(start)}C${curvePoints.map(formatPoint).join(" ")}`, head: path };
+}
+
+/** Follows the gaps between the wedges, and passes around the centre at `radius`. */
+function buildTrackRoute({ from, to }: PositionPair, radius: number): Point[] {
+  const stepCount = countCircleSteps(from.index, to.index);
+  const side = Math.sign(stepCount);
+  const trackPoints = Array.from({ length: 2 * Math.abs(stepCount) - 3 }, (_, index) =>
+    toPoint(radius, from.index * STEP_DEGREES + side * (index + 2) * HALF_STEP_DEGREES),
+  );
+  return [
+    ...listExitPoints(from, side, radius),
+    ...trackPoints,
+    ...listExitPoints(to, -side, radius).reverse(),
+  ];
+}
+
+function measureDistance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+function moveTowards(from: Point, to: Point, distance: number): Point {
+  const ratio = distance / measureDistance(from, to);
+  return { x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio };
+}
+
+/** A polyline through `points` with rounded corners. */
+function formatShaft(points: readonly Point[]): string {
+  return points
+    .map((point, index) => {
+      const previous = points[index - 1];
+      const next = points[index + 1];
+      if (!previous) return `M${formatPoint(point)}`;
+      if (!next) return `L${formatPoint(point)}`;
+      const formatTangentPoint = (neighbour: Point): string => {
+        const distance = Math.min(CORNER_RADIUS, measureDistance(point, neighbour) / 2);
+        return formatPoint(moveTowards(point, neighbour, distance));
+      };
+      return `L${formatTangentPoint(previous)}Q${formatPoint(point)} ${formatTangentPoint(next)}`;
+    })
+    .join("");
+}
+
+function formatArrow(route: readonly Point[]): ArrowPaths {
+  const [tail, tip] = route.slice(-2);
+  if (!tail || !tip) throw new RangeError(`route needs 2 points, got ${route.length}`);
+  const base = moveTowards(tip, tail, HEAD_LENGTH);
+  const normal = { x: base.x + (tip.y - base.y), y: base.y - (tip.x - base.x) };
+  const corners = [1, -1].map((side) => moveTowards(base, normal, side * HEAD_HALF_WIDTH));
+  return {
+    shaft: formatShaft([...route.slice(0, -1), base]),
+    head: `M${[tip, ...corners].map(formatPoint).join("L")}Z`,
+  };
+}
+
+/**
+ * Adds SVG paths to arrows between two different wedges: straight between near ones, and around the
+ * centre between far ones, each on the next track so that they stay apart.
+ */
+export function routeArrows<Arrow extends PositionPair>(
+  arrows: readonly Arrow[],
+): (Arrow & ArrowPaths)[] {
+  const farArrows = arrows.filter((arrow) => !findStraightRoute(arrow));
+  return arrows.map((arrow) => {
+    const radius = OUTER_TRACK_RADIUS - (farArrows.indexOf(arrow) % TRACK_COUNT) * TRACK_SPACING;
+    return { ...arrow, ...formatArrow(findStraightRoute(arrow) ?? buildTrackRoute(arrow, radius)) };
+  });
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
@@ -44,7 +44,6 @@ type KeyCircleProps = {
   marks?: readonly CircleMark[];
   /** The chord whose wedge is inverted. The default is the first mark's. */
   activeChord?: Chord | null;
-  suggestedChords?: readonly Chord[];
   arrows?: readonly CircleArrow[];
   /** Makes each wedge a button. Without it the circle is one labelled picture. */
   getWedgeProps?: (wedge: Wedge) => TouchableProps;
@@ -66,7 +65,6 @@ export function KeyCircle({
   transposition = "concert",
   marks = getDiatonicChords(concertKey, "triad").map((chord) => ({ chord })),
   activeChord = marks[0]?.chord ?? null,
-  suggestedChords = [],
   arrows = [],
   getWedgeProps,
   onPressCenter,
@@ -78,7 +76,7 @@ export function KeyCircle({
   const { writtenKey } = notation;
   const topIndex = getKeyPosition(writtenKey).index;
   const scale = size / VIEW_BOX_SIZE;
-  const wedges = listWedges({ notation, transposition, marks, suggestedChords, activeChord });
+  const wedges = listWedges({ notation, transposition, marks, activeChord });
   const positionArrows = arrows
     .map(({ from, to, isEmphasized }) => ({
       from: getWrittenPosition(from, transposition),
@@ -87,12 +85,22 @@ export function KeyCircle({
     }))
     .filter(({ from, to }) => !isSamePosition(from, to));
 
+  function rotateToIndex(index: number): void {
+    onRotate?.(toConcertKey(rotateKeyToIndex(writtenKey, index), transposition));
+  }
+
+  function rotateAndAnnounce(stepCount: number): void {
+    const index = topIndex + stepCount;
+    rotateToIndex(index);
+    AccessibilityInfo.announceForAccessibility(
+      notation.speakKey(rotateKeyToIndex(writtenKey, index)),
+    );
+  }
+
   const { rotation, gesture } = useCircleRotation({
     index: topIndex,
     size,
-    onRotate:
-      onRotate &&
-      ((index) => onRotate(toConcertKey(rotateKeyToIndex(writtenKey, index), transposition))),
+    onRotate: onRotate && rotateToIndex,
   });
   const turningStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${rotation.get()}deg` }],
@@ -161,12 +169,7 @@ export function KeyCircle({
                 scale={scale}
                 uprightStyle={uprightStyle}
                 touchableProps={
-                  getWedgeProps && {
-                    "aria-label": wedge.isSuggested
-                      ? t("circle.suggestedWedge", { chord: wedge.spokenLabel })
-                      : wedge.spokenLabel,
-                    ...getWedgeProps(wedge),
-                  }
+                  getWedgeProps && { "aria-label": wedge.spokenLabel, ...getWedgeProps(wedge) }
                 }
               >
                 <WedgeLabel wedge={wedge} scale={scale} />
@@ -180,8 +183,8 @@ export function KeyCircle({
           spokenLabel={spokenKey}
           scale={scale}
           isNarrow={hasSideCell}
-          isOpaque={arrows.length > 0}
           onPress={onPressCenter}
+          onRotate={rotateAndAnnounce}
         />
       </View>
     </GestureDetector>

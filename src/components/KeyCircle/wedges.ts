@@ -49,14 +49,12 @@ export type Wedge = {
   /** Null for a wedge without a mark. */
   marking: { harmonicFunction: HarmonicFunction; caption: string; badge?: string } | null;
   isActive: boolean;
-  isSuggested: boolean;
 };
 
 type WedgeOptions = {
   notation: Notation;
   transposition: Transposition;
   marks: readonly CircleMark[];
-  suggestedChords: readonly Chord[];
   activeChord: Chord | null;
 };
 
@@ -71,11 +69,11 @@ export function getWrittenPosition(chord: Chord, transposition: Transposition): 
 /** A diminished cell is wider than a step, for its label, unless it has a neighbour. */
 function getSpanDegrees(position: CirclePosition, positions: readonly CirclePosition[]): number {
   if (position.ring !== "diminished") return STEP_DEGREES;
-  const hasNeighbor = positions.some(
+  const hasNeighbour = positions.some(
     ({ ring, index }) =>
       ring === position.ring && Math.abs(countCircleSteps(index, position.index)) === 1,
   );
-  return hasNeighbor ? STEP_DEGREES : DIMINISHED_SPAN_DEGREES;
+  return hasNeighbour ? STEP_DEGREES : DIMINISHED_SPAN_DEGREES;
 }
 
 /** A marked wedge is titled as a chord of `selectedKey`, so its key takes that spelling if it can. */
@@ -98,7 +96,7 @@ function getWedgeKey(
 
 /** The 24 key wedges, then a cell for each diminished chord that is marked or active. */
 export function listWedges(options: WedgeOptions): Wedge[] {
-  const { notation, transposition, suggestedChords, activeChord } = options;
+  const { notation, transposition, activeChord } = options;
   const marks = activeChord ? [...options.marks, { chord: activeChord }] : options.marks;
   const isAtPosition = (chord: Chord, position: CirclePosition): boolean =>
     isSamePosition(getWrittenPosition(chord, transposition), position);
@@ -126,7 +124,6 @@ export function listWedges(options: WedgeOptions): Wedge[] {
       key: writtenKey && toConcertKey(writtenKey, transposition),
       signature,
       isActive: activeChord !== null && isAtPosition(activeChord, position),
-      isSuggested: suggestedChords.some((chord) => isAtPosition(chord, position)),
     };
     if (!mark && writtenKey) {
       const title = notation.formatNote(spellTonic(writtenKey)) + formatQuality(triad.quality);

@@ -6,6 +6,8 @@ import { useNoteNames } from "@/hooks/useNoteNames";
 import { useSettingsStore } from "@/hooks/useStores";
 import { type ChordSize, createKey, type Key, listEnharmonicKeys, spellTonic } from "@/lib/theory";
 
+import { FunctionLegend } from "./FunctionLegend";
+
 type CircleOptionsSheetProps = {
   concertKey: Key;
   /** False under a transposition, where the written key always has the fewest accidentals. */
@@ -55,6 +57,8 @@ export function CircleOptionsSheet({
 
   return (
     <Sheet title={t("options.title")} onClose={onClose}>
+      <SectionLabel>{t("options.legend")}</SectionLabel>
+      <FunctionLegend />
       <Option
         title={t("options.chordSize")}
         choices={toChoices("triad", "seventh")}

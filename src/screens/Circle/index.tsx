@@ -1,16 +1,17 @@
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ChordChipRow } from "@/components/ChordChip/ChordChipRow";
-import { ChordSuggestionRow } from "@/components/ChordSuggestionRow";
 import { KeyCircle, type Wedge } from "@/components/KeyCircle";
 import { KeySheet } from "@/components/KeySheet";
 import { MiniPiano } from "@/components/MiniPiano";
 import {
+  AppText,
   Chip,
   ChipRow,
   haptics,
+  IconButton,
   Screen,
   SegmentedControl,
   type TouchableProps,
@@ -25,12 +26,11 @@ import {
   isSameChord,
   isSameKey,
   type Key,
-  suggestNextChords,
   voiceChord,
 } from "@/lib/theory";
 import { spacing } from "@/themes";
 
-import { CircleControls } from "./CircleControls";
+import { ChordButtonRow } from "./ChordButtonRow";
 import { CircleOptionsSheet } from "./CircleOptionsSheet";
 import { NoSongHint, OpenSongPreview } from "./OpenSongPreview";
 import {
@@ -39,7 +39,7 @@ import {
   type Overlay,
   OVERLAYS_BY_LEVEL,
 } from "./overlayContent";
-import { OverlayLegend } from "./OverlayLegend";
+import { TranspositionBadge } from "./TranspositionBadge";
 import { useChordActions } from "./useChordActions";
 import { useChordAdditions } from "./useChordAdditions";
 import { useChordSelection } from "./useChordSelection";
@@ -75,16 +75,12 @@ export function CircleScreen(): ReactElement {
   const songChords = song ? listSongChords(song) : [];
   // The song's chords predict nothing about another key.
   const previousChords = song && isSameKey(getSongKey(song), key) ? songChords : [];
-  const suggestedChords = suggestNextChords(previousChords, key);
-  const hasSuggestionMarks =
-    overlay === "next" || (overlay === "inKey" && previousChords.length > 0);
   const content = buildOverlayContent(overlay, {
     key,
     transposition,
     chordSize,
     songChords,
     previousChords,
-    suggestedChords,
     notation,
     t,
   });
@@ -129,25 +125,29 @@ export function CircleScreen(): ReactElement {
       }
     >
       <View style={styles.column}>
-        <CircleControls
-          concertKey={key}
-          transposition={transposition}
-          onRotate={selectKey}
-          onOpenOptions={() => setOpenSheet("options")}
-        >
+        <View>
           <KeyCircle
             size={circleSize}
             concertKey={key}
             transposition={transposition}
             marks={marks}
             activeChord={activeChord}
-            suggestedChords={hasSuggestionMarks ? suggestedChords : []}
             arrows={buildArrows(content, activeChord)}
             getWedgeProps={getWedgeProps}
             onPressCenter={() => setOpenSheet("key")}
             onRotate={selectKey}
           />
-        </CircleControls>
+          {transposition !== "concert" && (
+            <TranspositionBadge transposition={transposition} notation={notation} />
+          )}
+          <View style={styles.optionsButton}>
+            <IconButton
+              icon={SlidersHorizontal}
+              aria-label={t("options.title")}
+              onPress={() => setOpenSheet("options")}
+            />
+          </View>
+        </View>
         <View role="radiogroup" aria-label={t("overlays.name")} style={styles.overlays}>
           <ChipRow>
             {OVERLAYS_BY_LEVEL[level].map((choice) => (
@@ -163,35 +163,18 @@ export function CircleScreen(): ReactElement {
             ))}
           </ChipRow>
         </View>
-        <OverlayLegend
-          explanation={explanation}
-          level={level}
-          harmonicFunctions={marks.map(
-            ({ chord }) => notation.describeChord(chord).harmonicFunction,
-          )}
-          hasSuggestions={hasSuggestionMarks}
-        />
-        {overlay === "next" && (
-          <ChordSuggestionRow
-            previousChords={previousChords}
-            concertKey={key}
-            transposition={transposition}
-            selectedChord={activeChord}
-            onSelect={selectChord}
-            getChipProps={getChordProps}
+        {buttons.length > 0 && (
+          <ChordButtonRow
+            buttons={buttons.map(({ chord, label }) => ({
+              label,
+              isActive: activeChord !== null && isSameChord(chord, activeChord),
+              ...getChordProps(chord),
+            }))}
           />
         )}
-        {overlay !== "next" && buttons.length > 0 && (
-          <View role="group" aria-label={t("chordButtons")}>
-            <ChordChipRow
-              items={buttons.map(({ chord, label }) => ({
-                label,
-                isActive: activeChord !== null && isSameChord(chord, activeChord),
-                ...getChordProps(chord),
-              }))}
-            />
-          </View>
-        )}
+        <AppText variant="secondary" aria-live="polite" isCentered>
+          {explanation}
+        </AppText>
         <MiniPiano
           notes={voicing?.notes ?? []}
           concertKey={key}
@@ -240,5 +223,6 @@ export function CircleScreen(): ReactElement {
 const styles = StyleSheet.create({
   tapAction: { width: 184 },
   column: { gap: spacing.sm, marginTop: -spacing.xs },
-  overlays: { marginTop: -spacing.sm },
+  optionsButton: { position: "absolute", top: 0, right: 0 },
+  overlays: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
 });

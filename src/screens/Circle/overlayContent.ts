@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 
+import { formatSuggestionReason } from "@/components/ChordSuggestionRow";
 import { buildPathMarks, type CircleArrow, type CircleMark } from "@/components/KeyCircle";
 import type { ChordLabel, Notation } from "@/hooks/useNotation";
 import {
@@ -12,12 +13,14 @@ import {
   getDiatonicChords,
   getDominantResolutions,
   getRelatedKeys,
+  getSuggestionReason,
   isSamePosition,
   type Key,
   listDistinctChords,
   listDistinctMoves,
   removeRepeatedChords,
   spellTonic,
+  suggestNextChords,
   toConcertChord,
   type Transposition,
 } from "@/lib/theory";
@@ -48,9 +51,8 @@ type OverlayContext = {
   transposition: Transposition;
   chordSize: ChordSize;
   songChords: readonly Chord[];
-  /** The chords that `suggestedChords` follow. */
+  /** The chords that the suggestions follow. */
   previousChords: readonly Chord[];
-  suggestedChords: readonly Chord[];
   notation: Notation;
   t: TFunction<"circle">;
 };
@@ -67,12 +69,26 @@ function buildInKey({ key, chordSize, notation }: OverlayContext): OverlayConten
   return { buttons, marks, moves: [] };
 }
 
-function buildNext({ previousChords, suggestedChords, notation }: OverlayContext): OverlayContent {
+function buildNext({ key, previousChords, notation, t }: OverlayContext): OverlayContent {
   const lastChords = previousChords.slice(-1);
+  const buttons = suggestNextChords(previousChords, key).map((chord) => {
+    const label = notation.describeChord(chord);
+    const reason = formatSuggestionReason(
+      getSuggestionReason(chord, previousChords, key),
+      notation,
+      t,
+    );
+    const spokenLabel = `${label.spokenLabel}, ${notation.speakAccidentals(reason)}`;
+    return { chord, label: { ...label, numeral: reason, spokenLabel } };
+  });
+  const suggestionMarks = buttons.map(({ chord }) => ({
+    chord,
+    spokenLabel: t("circle.suggestedWedge", { chord: notation.describeChord(chord).spokenLabel }),
+  }));
   return {
-    buttons: toButtons(suggestedChords, notation),
-    marks: [...suggestedChords, ...lastChords].map((chord) => ({ chord })),
-    moves: lastChords.flatMap((from) => suggestedChords.map((to) => ({ from, to }))),
+    buttons,
+    marks: [...suggestionMarks, ...lastChords.map((chord) => ({ chord }))],
+    moves: lastChords.flatMap((from) => buttons.map(({ chord }) => ({ from, to: chord }))),
   };
 }
 

@@ -11,8 +11,8 @@ type CircleLayout = {
   isCompact: boolean;
 };
 
-/** The title bar, the overlay chips, the legend, the buttons, the piano and the preview. */
-const OTHER_CONTENT_HEIGHT = 343;
+/** The title bar, the overlay chips, the buttons, the explanation, the piano and the preview. */
+const OTHER_CONTENT_HEIGHT = 329;
 const MIN_CIRCLE_SIZE = 340;
 const MIN_PIANO_HEIGHT = 48;
 const MAX_CIRCLE_SIZE = 640;

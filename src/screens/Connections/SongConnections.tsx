@@ -19,7 +19,7 @@ import {
 } from "@/components/ui";
 import { useNotation } from "@/hooks/useNotation";
 import { getSongKey, type Song } from "@/lib/song";
-import { listChordConnections, listDistinctMoves } from "@/lib/theory";
+import { listChordConnections } from "@/lib/theory";
 import { spacing } from "@/themes";
 
 import { ConnectionCard } from "./ConnectionCard";
@@ -29,8 +29,6 @@ import { useStepCursor } from "./useStepCursor";
 
 type SongConnectionsProps = { song: Song; initialSectionId?: string; onBack: () => void };
 
-/** Arrows join this many chords around the current one; more would hide the labels. */
-const NEARBY_CHORD_COUNT = 8;
 const MIN_CIRCLE_SIZE = 312;
 /** The share of the window's height that leaves the current change in view under the circle. */
 const CIRCLE_HEIGHT_RATIO = 0.4;
@@ -56,17 +54,21 @@ export function SongConnections({
 
   const { section, steps, stepIndex, isPlaying } = cursor;
   const chords = steps.map(({ chord }) => chord);
-  const firstNearbyIndex = Math.max(
-    0,
-    Math.min(stepIndex - NEARBY_CHORD_COUNT / 2, chords.length - NEARBY_CHORD_COUNT),
-  );
-  const nearbyChords = chords.slice(firstNearbyIndex, firstNearbyIndex + NEARBY_CHORD_COUNT);
   const connections = listChordConnections(steps, key);
   // The change into the current chord. The first chord has none, and shows the change out of it.
-  const connection = connections[Math.max(0, stepIndex - 1)];
+  const connectionIndex = Math.max(0, stepIndex - 1);
+  const connection = connections[connectionIndex];
+  // The numbers show the whole path. Arrows beyond this change and the next would hide the labels.
+  const arrows = connections
+    .slice(connectionIndex, connectionIndex + 2)
+    .map(({ from, to }, index) => ({
+      from: from.chord,
+      to: to.chord,
+      isEmphasized: index === 0,
+    }));
 
-  function showConnection(connectionIndex: number): void {
-    cursor.selectStep(connectionIndex + 1);
+  function showConnection(index: number): void {
+    cursor.selectStep(index + 1);
     // Brings the card into the lower half of the window, under as much of the circle as fits.
     const y = Math.max(0, stepsOffset.current - height * CIRCLE_HEIGHT_RATIO);
     scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
@@ -112,13 +114,7 @@ export function SongConnections({
               concertKey={key}
               transposition={song.transposition}
               marks={buildPathMarks(chords, stepIndex)}
-              arrows={[
-                ...listDistinctMoves(nearbyChords).map((move) => ({
-                  ...move,
-                  isEmphasized: false,
-                })),
-                { from: connection.from.chord, to: connection.to.chord, isEmphasized: true },
-              ]}
+              arrows={arrows}
             />
             <View onLayout={(event) => (stepsOffset.current = event.nativeEvent.layout.y)}>
               <StepStrip

@@ -1,5 +1,5 @@
-import { buildArrowPaths } from "../arrowPath";
-import { RINGS, STEP_DEGREES } from "../geometry";
+import { routeArrows } from "../arrowPath";
+import { getMiddleRadius, RINGS, STEP_DEGREES } from "../geometry";
 import { CIRCLE_INDEXES } from "../wedges";
 
 const RING_NAMES = ["major", "minor", "diminished"] as const;
@@ -15,7 +15,7 @@ const pairs = RING_NAMES.flatMap((fromRing) =>
 
 /** The wedge that holds the first point of an SVG path. */
 function findStartPosition(path: string) {
-  const [x = NaN, y = NaN] = path.slice(1).split(/[ LC]/).map(Number);
+  const [x = NaN, y = NaN] = path.slice(1).split(/[ L]/).map(Number);
   const radius = Math.hypot(x, y);
   const degrees = (Math.atan2(x, -y) * 180) / Math.PI + 360;
   return {
@@ -27,13 +27,25 @@ function findStartPosition(path: string) {
 }
 
 it("starts every arrow in its first wedge", () => {
-  for (const { from, to } of pairs) {
-    expect(findStartPosition(buildArrowPaths(from, to).shaft)).toEqual(from);
+  for (const { from, shaft } of routeArrows(pairs)) {
+    expect(findStartPosition(shaft)).toEqual(from);
   }
 });
 
 it("puts the tip of every arrow in its second wedge", () => {
-  for (const { from, to } of pairs) {
-    expect(findStartPosition(buildArrowPaths(from, to).head)).toEqual(to);
+  for (const { to, head } of routeArrows(pairs)) {
+    expect(findStartPosition(head)).toEqual(to);
   }
+});
+
+it("keeps every arrow between keys out of the centre label", () => {
+  const keyPairs = pairs.filter(({ from, to }) => ![from.ring, to.ring].includes("diminished"));
+
+  const radii = routeArrows(keyPairs).flatMap(({ shaft }) =>
+    [...shaft.matchAll(/(-?[\d.]+) (-?[\d.]+)/g)].map(([, x, y]) =>
+      Math.hypot(Number(x), Number(y)),
+    ),
+  );
+
+  expect(Math.min(...radii)).toBeGreaterThan(getMiddleRadius("diminished"));
 });

@@ -9,7 +9,7 @@ import {
 import { choose, press, selectSegment } from "@test/interactions";
 import { advanceTime } from "@test/renderApp";
 import { toKey } from "@test/songs/createSong";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 function expectKey(keyName: string) {
@@ -108,18 +108,32 @@ describe("rotation", () => {
   });
 
   it.each([
-    ["Up a fifth", "E minor"],
-    ["Down a fifth", "D minor"],
-  ])("has a button for %s", async (buttonName, expectedKey) => {
+    ["rotateUp", "E minor"],
+    ["rotateDown", "D minor"],
+  ])("has the screen reader action %s", async (actionName, expectedKey) => {
     await renderCircle({ selection: { key: toKey("Am") } });
 
-    await press(buttonName);
+    fireEvent(screen.getByRole("button", { name: /^Key: / }), "accessibilityAction", {
+      nativeEvent: { actionName },
+    });
+    await advanceTime(0);
 
     expectKey(expectedKey);
   });
 });
 
 describe("options", () => {
+  it.each([
+    ["beginner", "Away"],
+    ["advanced", "Subdominant"],
+  ] as const)("names the colours at %s level", async (level, expectedName) => {
+    await renderCircle({ settings: { level } });
+
+    await press("Circle options");
+
+    expect(screen.getByText(expectedName)).toBeOnTheScreen();
+  });
+
   it.each([
     ["Chord size", "Sevenths", "C♯7 V7"],
     ["Key spelling", "G♭", "D♭ V"],

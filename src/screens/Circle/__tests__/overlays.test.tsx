@@ -50,6 +50,8 @@ it("says how to get a path when no song is open", async () => {
 it("marks the open song's next chords on the circle", async () => {
   await renderCircle(withOpenSong);
 
+  await choose("Next");
+
   expect(getWedge("C major")).toHaveAccessibleName("C major, one, suggested");
   expect(getWedge("A minor")).toHaveAccessibleName("A minor, six");
 });
@@ -59,7 +61,7 @@ it("gives each suggestion a reason", async () => {
 
   await choose("Next");
 
-  const suggestions = within(screen.getByLabelText("Suggested chords")).getAllByRole("button");
+  const suggestions = within(screen.getByLabelText("Chords")).getAllByRole("button");
   expect(suggestions).toHaveLength(5);
   expect(suggestions[0]).toHaveAccessibleName("C major, one, As before");
 });

@@ -35,6 +35,12 @@ it("shows the change into a chosen chord, and plays the chord", async () => {
   expect(services.audio.clips).toHaveLength(1);
 });
 
+it("draws arrows for the shown change and the next one only", async () => {
+  await renderConnections();
+
+  expect(screen.getAllByTestId("circle-arrow", { includeHiddenElements: true })).toHaveLength(2);
+});
+
 it("names a half cadence at the end of a phrase", async () => {
   await renderConnections();
 
