@@ -7,7 +7,7 @@ export type CircleRing = Mode | "diminished";
 /** `index` counts clockwise fifths from C major, A minor and B°: 0 to 11. */
 export type CirclePosition = { ring: CircleRing; index: number };
 
-const FIFTH_SEMITONES = 7;
+export const FIFTH_SEMITONES = 7;
 /** The root of each ring's chord at index 0. */
 const FIRST_ROOTS: Record<CircleRing, number> = { major: 0, minor: 9, diminished: 11 };
 const RING_QUALITIES = { major: "maj", minor: "min", diminished: "dim" } as const;

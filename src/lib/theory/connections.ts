@@ -1,4 +1,5 @@
 import { type Chord, getChordPitchClasses, isSameChord } from "./chords";
+import { FIFTH_SEMITONES } from "./circleOfFifths";
 import { getDominantTarget } from "./harmony";
 import type { Key } from "./keys";
 import { type PitchClass, toPitchClass } from "./notes";
@@ -29,7 +30,6 @@ export type ChordConnection = {
 
 const PHRASE_BAR_COUNT = 4;
 const FOURTH_SEMITONES = 5;
-const FIFTH_SEMITONES = 7;
 
 /** Merges consecutive equal chords. A phrase ends with every fourth bar and with the last chord. */
 export function listProgressionSteps(voicedChords: readonly VoicedChord[]): ProgressionStep[] {

@@ -1,5 +1,11 @@
 import { type Chord, isSameChord } from "./chords";
-import { getChordPosition, getKeyAtIndex, getKeyPosition, isSamePosition } from "./circleOfFifths";
+import {
+  FIFTH_SEMITONES,
+  getChordPosition,
+  getKeyAtIndex,
+  getKeyPosition,
+  isSamePosition,
+} from "./circleOfFifths";
 import { type ChordSize, getDiatonicChords } from "./harmony";
 import { getParallelKey, getRelativeKey, type Key } from "./keys";
 import { toPitchClass } from "./notes";
@@ -7,8 +13,6 @@ import { toPitchClass } from "./notes";
 export type ChordPair = { from: Chord; to: Chord };
 export type KeyRelation = "tonic" | "subdominant" | "dominant" | "relative" | "parallel";
 export type RelatedKey = { relation: KeyRelation; key: Key; tonicChord: Chord };
-
-const FIFTH_SEMITONES = 7;
 
 /** The parallel key's chords. In minor the major V comes first, as the one that songs use most. */
 export function getBorrowedChords(key: Key, size: ChordSize): Chord[] {
@@ -33,12 +37,12 @@ export function getDominantResolutions(key: Key): ChordPair[] {
 
 /** `key` itself, its two neighbours on the circle, and its relative and parallel keys. */
 export function getRelatedKeys(key: Key, size: ChordSize): RelatedKey[] {
-  const getNeighborKey = (stepCount: number): Key =>
+  const getAdjacentKey = (stepCount: number): Key =>
     getKeyAtIndex(toPitchClass(getKeyPosition(key).index + stepCount), key.mode, key);
   const keysByRelation: [KeyRelation, Key][] = [
     ["tonic", key],
-    ["subdominant", getNeighborKey(-1)],
-    ["dominant", getNeighborKey(1)],
+    ["subdominant", getAdjacentKey(-1)],
+    ["dominant", getAdjacentKey(1)],
     ["relative", getRelativeKey(key)],
     ["parallel", getParallelKey(key)],
   ];

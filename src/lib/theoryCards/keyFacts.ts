@@ -5,7 +5,7 @@ import { getTonicInterval, getTonicThirdId } from "./intervals";
 
 type KeyFacts = {
   notes: Record<
-    "tonic" | "third" | "fourth" | "fifth" | "leadingNote" | "diminishedRoot",
+    "tonic" | "second" | "third" | "fourth" | "fifth" | "leadingNote" | "diminishedRoot",
     NoteName
   >;
   chords: Record<
@@ -23,6 +23,7 @@ export function getKeyFacts(key: Key): KeyFacts {
   return {
     notes: {
       tonic: getTonicInterval("8P", key).noteName,
+      second: getTonicInterval("2M", key).noteName,
       third: getTonicInterval(getTonicThirdId(key), key).noteName,
       fourth: getTonicInterval("4P", key).noteName,
       fifth: getTonicInterval("5P", key).noteName,

@@ -1,5 +1,6 @@
 import {
   createKey,
+  FIFTH_SEMITONES,
   getDegreePitchClass,
   type NoteName,
   spellPitchClass,
@@ -12,8 +13,6 @@ import {
 import { getTonicMidi } from "./intervals";
 
 export type FifthDirection = "down" | "up";
-
-const FIFTH_SEMITONES = 7;
 
 /** The degree index that gains an accidental: F to F♯ and B to B♭, from C major or A minor. */
 const CHANGED_DEGREE_INDEXES: Record<Mode, Record<FifthDirection, number>> = {

@@ -1,12 +1,12 @@
-import { type ReactElement, useState } from "react";
+import { Fragment, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 
-import { AppText } from "@/components/ui";
+import { AppText, useContentWidth } from "@/components/ui";
 import { type ChordSize, spellKeyScale, voiceChord } from "@/lib/theory";
 import { getDiatonicChord, listStackedThirds, rotateKeyScale } from "@/lib/theoryCards";
-import { spacing, useTheme } from "@/themes";
+import { sizes, spacing, useTheme } from "@/themes";
 
 import { ChordSizeControl, useInitialChordSize } from "./ChordSizeControl";
 import { ChordSoundCard } from "./ChordSoundCard";
@@ -16,6 +16,8 @@ import { NoteTile } from "./NoteTile";
 import { useDiagramPlayback } from "./useDiagramPlayback";
 
 const NOTE_COUNT = 7;
+const MIN_ROW_WIDTH = NOTE_COUNT * sizes.touchTarget;
+const TILE_MARGIN = 1.5;
 const CHORD_TONES = ["root", "third", "fifth", "seventh"] as const;
 
 /** The row starts at the chord's root, so its tones are always every other tile. */
@@ -26,7 +28,12 @@ export function ChordBuildingDiagram(props: DiagramProps): ReactElement {
   const { playChord } = useDiagramPlayback();
   const [degreeIndex, setDegreeIndex] = useState(0);
   const [size, setSize] = useState(useInitialChordSize());
-  const width = useDiagramWidth();
+  const cardWidth = useDiagramWidth();
+  const contentWidth = useContentWidth();
+  // On a narrow phone, seven touch targets need the card's padding and part of the gutters.
+  const fitsInCard = cardWidth >= MIN_ROW_WIDTH;
+  const width = fitsInCard ? cardWidth : Math.max(contentWidth, MIN_ROW_WIDTH);
+  const Frame = fitsInCard ? DiagramCard : Fragment;
   const cellWidth = width / NOTE_COUNT;
   const chord = getDiatonicChord(concertKey, degreeIndex, size);
   const harmonyColors = harmony[notation.describeChord(chord).harmonicFunction];
@@ -46,8 +53,8 @@ export function ChordBuildingDiagram(props: DiagramProps): ReactElement {
 
   return (
     <>
-      <DiagramCard>
-        <View style={styles.stack}>
+      <Frame>
+        <View style={[styles.stack, { width }]}>
           <IntervalArcs arcs={arcs} width={width} color={harmonyColors.text} />
           <View style={styles.row}>
             {rotateKeyScale(notation.writtenKey, degreeIndex).map((noteName, index) => {
@@ -59,6 +66,7 @@ export function ChordBuildingDiagram(props: DiagramProps): ReactElement {
                     label={notation.formatNote(noteName)}
                     emphasis={tone ? "solid" : "none"}
                     harmonyColors={harmonyColors}
+                    hitSlop={TILE_MARGIN}
                     onPress={() => buildChord(scale.indexOf(noteName), size)}
                   />
                   {tone && (
@@ -72,7 +80,7 @@ export function ChordBuildingDiagram(props: DiagramProps): ReactElement {
           </View>
         </View>
         <ChordSizeControl value={size} onChange={(nextSize) => buildChord(degreeIndex, nextSize)} />
-      </DiagramCard>
+      </Frame>
       <ChordSoundCard
         {...props}
         chord={chord}
@@ -85,7 +93,7 @@ export function ChordBuildingDiagram(props: DiagramProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.xs },
+  stack: { alignSelf: "center", gap: spacing.xs },
   row: { flexDirection: "row" },
-  cell: { flex: 1, gap: spacing.sm, paddingHorizontal: 1.5 },
+  cell: { flex: 1, gap: spacing.sm, paddingHorizontal: TILE_MARGIN },
 });
