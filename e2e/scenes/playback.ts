@@ -11,6 +11,10 @@ const CHARTS = {
 /** Slow, so that a chord is still sounding when the scene is captured. */
 const DRAFT = { key: toKey("G"), tempo: 40 };
 const song = createSong(CHARTS, DRAFT);
+const blues = createSong("A7 | A7 | A7 | A7 | D7 | D7 | A7 | A7 | E7 | D7 | A7 | E7", {
+  ...DRAFT,
+  key: toKey("A"),
+});
 const pianist = { instrument: "piano", tuningId: "piano-standard" } as const;
 
 async function playSong(page: Page): Promise<void> {
@@ -34,9 +38,13 @@ async function closePractice(page: Page): Promise<void> {
   await page.getByRole("dialog").waitFor({ state: "detached" });
 }
 
-async function playWithScale(page: Page): Promise<void> {
+async function showScale(page: Page): Promise<void> {
   await openPractice(page);
   await press(page, "Show scale", "switch");
+}
+
+async function playWithScale(page: Page): Promise<void> {
+  await showScale(page);
   await closePractice(page);
   await playSong(page);
 }
@@ -57,6 +65,7 @@ export const scenes: Scene[] = [
     open: openAndPlay,
   },
   { name: "playback-practice", state: { songs: [song] }, open: openPractice },
+  { name: "playback-practice-scale", state: { songs: [blues] }, open: showScale },
   {
     name: "playback-section-loop",
     state: { songs: [song] },
@@ -79,6 +88,11 @@ export const scenes: Scene[] = [
     },
   },
   { name: "playback-scale-guitar", state: { songs: [song] }, open: playWithScale },
+  {
+    name: "playback-scale-blues-left-handed",
+    state: { songs: [blues], settings: { leftHanded: true } },
+    open: playWithScale,
+  },
   {
     name: "playback-scale-piano",
     state: { songs: [song], settings: pianist },

@@ -34,7 +34,7 @@ export function CapoSheet({ song, onClose }: { song: Song; onClose: () => void }
         };
 
   return (
-    <Sheet title={t("capo.title")} subtitle={t("capo.hint")} onClose={onClose}>
+    <Sheet title={t("capo.sheetTitle")} subtitle={t("capo.hint")} onClose={onClose}>
       <ChoiceGrid
         aria-label={t("capo.title")}
         columnCount={6}

@@ -1,12 +1,16 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import Svg, { Circle, G, Line, Text } from "react-native-svg";
 
+import { AppText } from "@/components/ui";
 import { useSettingsStore } from "@/hooks/useStores";
 import { type ChordShape, layoutChordShape } from "@/lib/instruments";
 import { fonts, useTheme } from "@/themes";
 
 type ChordShapeDiagramProps = {
-  shape: ChordShape;
+  /** Null when the chord has no playable shape, which the diagram then says. */
+  shape: ChordShape | null;
   /** In points. The width follows from the number of strings. */
   height: number;
 };
@@ -20,8 +24,18 @@ const BASELINE_OFFSET = 0.36;
 
 /** A chord box, mirrored for a left-handed user. The caller provides the accessibility label. */
 export function ChordShapeDiagram({ shape, height }: ChordShapeDiagramProps): ReactElement {
+  const { t } = useTranslation("instruments");
   const { colors } = useTheme();
   const isLeftHanded = useSettingsStore((state) => state.leftHanded);
+  if (!shape) {
+    return (
+      <View style={{ height, justifyContent: "center" }}>
+        <AppText variant="secondary" allowFontScaling={false}>
+          {t("shapes.noneShort")}
+        </AppText>
+      </View>
+    );
+  }
   const layout = layoutChordShape(shape, isLeftHanded);
   const { fretLabel } = layout;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useNotation } from "@/hooks/useNotation";
+import { type ChordLabel, useNotation } from "@/hooks/useNotation";
 import type { ChordShape } from "@/lib/instruments";
 import { getSongKey, type Song } from "@/lib/song";
 import { type Chord, createKey, toPitchClass, transposeChord } from "@/lib/theory";
@@ -11,7 +11,7 @@ type ShapeLabels = {
   /** The chord that the shape would sound without the capo: "C" for E♭ at capo 3. */
   formatShapeChord(chord: Chord): string;
   /** "C major shape: muted, 3, 2, open, 1, open". */
-  speakShape(chord: Chord, shape: ChordShape): string;
+  speakShape(chord: Chord, shape: ChordShape | null): string;
 };
 
 /** Names the shapes of concert chords under the song's capo. */
@@ -24,6 +24,10 @@ export function useShapeLabels(song: Song): ShapeLabels {
     capoFret === 0 ? key : createKey(toPitchClass(key.root - capoFret), key.mode),
   );
 
+  function describeShapeChord(chord: Chord): ChordLabel {
+    return shapeNotation.describeChord(transposeChord(chord, -capoFret));
+  }
+
   function speakFret(fret: number | null): string {
     if (fret === null) return t("shapes.muted");
     return fret === 0 ? t("shapes.open") : String(fret);
@@ -31,12 +35,14 @@ export function useShapeLabels(song: Song): ShapeLabels {
 
   return {
     formatSoundingChord: (chord) => soundingNotation.describeChord(chord).symbol,
-    formatShapeChord: (chord) =>
-      shapeNotation.describeChord(transposeChord(chord, -capoFret)).symbol,
-    speakShape: (chord, { frets }) =>
-      t("shapes.label", {
-        chord: shapeNotation.describeChord(transposeChord(chord, -capoFret)).spokenSymbol,
-        frets: frets.map(speakFret).join(", "),
-      }),
+    formatShapeChord: (chord) => describeShapeChord(chord).symbol,
+    speakShape(chord, shape) {
+      const { spokenSymbol } = describeShapeChord(chord);
+      if (!shape) return `${spokenSymbol}, ${t("shapes.noneShort")}`;
+      return t("shapes.label", {
+        chord: spokenSymbol,
+        frets: shape.frets.map(speakFret).join(", "),
+      });
+    },
   };
 }

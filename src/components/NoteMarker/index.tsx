@@ -46,7 +46,7 @@ function getMarkerPaint(
       : degrees[note.degree];
   // The pale colour-blind fills need an outline to stand out from the board.
   const stroke = usesShapes ? foreground : fill;
-  return note.isAlternate
+  return usesShapes && note.isAlternate
     ? { fill: background, stroke, strokeWidth: 2.5, text: foreground }
     : { fill, stroke, strokeWidth: 1, text: onFill };
 }

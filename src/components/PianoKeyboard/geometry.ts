@@ -33,7 +33,7 @@ type KeyboardGeometry = {
   markerSize: number;
   /** In ascending pitch. */
   keys: KeyFrame[];
-  /** The scroll offset that centres the octave above `startMidi`. */
+  /** The scroll offset that centres the octave above `startMidi`, or starts at it if too wide. */
   initialOffset: number;
 };
 
@@ -84,12 +84,13 @@ export function createKeyboardGeometry(options: GeometryOptions): KeyboardGeomet
 
   const width = whiteCount * whiteWidth;
   const startKey = keys.find(({ midi }) => midi === startMidi);
-  const octaveCenterX = startKey ? startKey.left + (startKey.width + 7 * whiteWidth) / 2 : 0;
+  const octaveWidth = (OCTAVE_WHITE_KEY_COUNT - 1) * whiteWidth + (startKey?.width ?? 0);
+  const startOffset = (startKey?.left ?? 0) - Math.max(0, viewportWidth - octaveWidth) / 2;
   return {
     width,
     height,
     markerSize: Math.round(whiteWidth * 0.62),
     keys,
-    initialOffset: Math.max(0, Math.min(octaveCenterX - viewportWidth / 2, width - viewportWidth)),
+    initialOffset: Math.max(0, Math.min(startOffset, width - viewportWidth)),
   };
 }

@@ -4,4 +4,5 @@ export * from "./catalog";
 export * from "./chords";
 export * from "./run";
 export * from "./search";
+export * from "./songScales";
 export * from "./spelling";

@@ -14,7 +14,7 @@ import {
   spellTonic,
 } from "@/lib/theory";
 
-import { getScale, type Scale } from "./catalog";
+import type { Scale } from "./catalog";
 
 const DEGREES = [1, 2, 3, 4, 5, 6, 7] as const;
 
@@ -31,7 +31,7 @@ export type ScaleNote = {
   degreeLabel: string;
   /** "m3". */
   intervalLabel: string;
-  /** True for the higher of two notes on one degree, and for a chord tone outside the key. */
+  /** True for the higher of two notes on one degree, and for a chord tone outside the scale. */
   isAlternate: boolean;
 };
 
@@ -95,10 +95,10 @@ export function toScaleRoot(noteName: NoteName): ScaleRoot {
   return { pitchClass: chroma, spelling: alt > 0 ? "sharp" : "flat" };
 }
 
-/** The key's scale, followed by the notes of `chord` that are outside it. */
-export function listKeyNotes(key: Key, chord: Chord | null = null): ScaleNote[] {
+/** `scale` on the tonic of `key`, followed by the notes of `chord` that are outside it. */
+export function spellScaleWithChord(scale: Scale, key: Key, chord: Chord | null): ScaleNote[] {
   const tonic = spellTonic(key);
-  const notes = spellScale(getScale(key.mode === "major" ? "major" : "natural-minor"), tonic);
+  const notes = spellScale(scale, tonic);
   if (!chord) return notes;
 
   for (const name of [...spellChordTones(chord, key), spellChordBass(chord, key)]) {

@@ -46,7 +46,7 @@ const STOPPED: Transport = {
   countInNumber: null,
   sequenceIndex: null,
 };
-const DEFAULT_SONG_OPTIONS = { speedPercent: 100, loopSectionId: null };
+const DEFAULT_SONG_OPTIONS = { speedPercent: 100, loopSectionId: null, scaleType: null };
 const PREVIEW_OPTIONS: PlanOptions = { ...DEFAULT_SONG_OPTIONS, hasMetronome: false };
 
 export function createPlaybackStore(dependencies: PlaybackDependencies): StoreApi<PlaybackState> {

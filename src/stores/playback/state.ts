@@ -1,4 +1,5 @@
 import type { Instrument } from "@/lib/instruments";
+import type { SongScaleType } from "@/lib/scales";
 import type { BarPosition, ChordPosition, Song } from "@/lib/song";
 import type { Chord, Voicing } from "@/lib/theory";
 
@@ -12,6 +13,8 @@ export type PracticeOptions = {
   speedPercent: number;
   /** Null loops the whole song. Reset by `closeSong`. */
   loopSectionId: string | null;
+  /** Null shows the scale that suits the song. Reset by `closeSong`. */
+  scaleType: SongScaleType | null;
 };
 
 export type Transport = {
@@ -40,7 +43,7 @@ type PlaybackActions = {
   updateSong(song: Song): void;
   /** Renders the bars of `song` ahead of Play. Returns a function that cancels the work. */
   warmCache(song: Song): () => void;
-  /** Stops `song` if it is playing, and resets the speed and the loop range. */
+  /** Stops `song` if it is playing, and resets the speed, the loop range and the scale type. */
   closeSong(songId: string): void;
   stop(): void;
   playChord(chord: Chord, voicing?: Voicing): void;

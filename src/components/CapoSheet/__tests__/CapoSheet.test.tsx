@@ -27,6 +27,13 @@ it("shows the shapes that the chosen capo gives", async () => {
   );
 });
 
+it("plays a shape when it is tapped", async () => {
+  const { services } = await renderCapoSheet(SONG_IN_B_FLAT);
+  const playClip = jest.spyOn(services.audio, "playClip");
+  await press(/^G minor shape/);
+  expect(playClip).toHaveBeenCalledTimes(1);
+});
+
 it("offers to remove a capo that makes the song harder", async () => {
   await renderCapoSheet(createSong("G | C | D | Em", { key: toKey("G"), capoFret: 1 }));
   await press("Remove capo");

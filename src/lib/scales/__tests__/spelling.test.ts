@@ -3,7 +3,7 @@ import * as Interval from "@tonaljs/interval";
 
 import { getNotePitchClass } from "@/lib/theory";
 
-import { getScale, listKeyNotes, SCALES, spellScale, spellScaleRoot } from "..";
+import { getScale, SCALES, spellScale, spellScaleRoot, spellScaleWithChord } from "..";
 
 const NATURAL_ROOTS = ["C", "D", "E", "F", "G", "A", "B"];
 const ALL_ROOTS = [...NATURAL_ROOTS, "C#", "Db", "D#", "Eb", "F#", "Gb", "G#", "Ab", "A#", "Bb"];
@@ -76,17 +76,17 @@ describe("spellScaleRoot", () => {
   });
 });
 
-describe("listKeyNotes", () => {
-  it("lists the key's scale", () => {
+describe("spellScaleWithChord", () => {
+  it("spells the scale on the key's tonic", () => {
     expect(
-      listKeyNotes(toKey("Dm"))
+      spellScaleWithChord(getScale("natural-minor"), toKey("Dm"), null)
         .map(({ name }) => name)
         .join(" "),
     ).toBe("D E F G A Bb C");
   });
 
-  it("adds a chord's tones from outside the key", () => {
-    expect(listKeyNotes(toKey("G"), toChord("B7")).slice(7)).toEqual([
+  it("adds a chord's tones from outside the scale", () => {
+    expect(spellScaleWithChord(getScale("major"), toKey("G"), toChord("B7")).slice(7)).toEqual([
       expect.objectContaining({ name: "D#", degreeLabel: "♯5", isAlternate: true }),
     ]);
   });

@@ -15,7 +15,11 @@ import {
 import { useEditSong } from "@/hooks/useEditSong";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { usePlaybackStore } from "@/hooks/useStores";
+import { SONG_SCALE_TYPES } from "@/lib/scales";
 import { getSongKey, PLAYBACK_PATTERNS, setPlaybackPattern, type Song } from "@/lib/song";
+import { spellTonic } from "@/lib/theory";
+
+import { useSongScale } from "./useSongScale";
 
 const SPEED_PERCENTS = [50, 60, 70, 80, 90, 100];
 
@@ -48,7 +52,8 @@ export const PracticeSheet = memo(function PracticeSheet({
   onClose,
 }: PracticeSheetProps): ReactElement {
   const { t } = useTranslation("playback");
-  const { formatKey } = useNoteNames();
+  const { formatNote } = useNoteNames();
+  const { scale, scaleType } = useSongScale(song);
   const editSong = useEditSong(song.id);
   const speedPercent = usePlaybackStore((state) => state.speedPercent);
   const hasMetronome = usePlaybackStore((state) => state.hasMetronome);
@@ -104,11 +109,25 @@ export const PracticeSheet = memo(function PracticeSheet({
         />
         <SwitchRow
           title={t("practice.showScale")}
-          subtitle={t("practice.showScaleHint", { key: formatKey(getSongKey(song)) })}
+          subtitle={t("practice.showScaleHint", {
+            root: formatNote(spellTonic(getSongKey(song))),
+            scale: scale.name,
+          })}
           isOn={isScaleShown}
           onChange={(isOn) => setPracticeOptions({ isScaleShown: isOn })}
         />
       </ListGroup>
+      {isScaleShown && (
+        <SegmentedControl
+          aria-label={t("practice.scale")}
+          choices={SONG_SCALE_TYPES.map((type) => ({
+            value: type,
+            label: t(`practice.scaleTypes.${type === "diatonic" ? song.mode : type}`),
+          }))}
+          value={scaleType}
+          onChange={(type) => setPracticeOptions({ scaleType: type })}
+        />
+      )}
     </Sheet>
   );
 });

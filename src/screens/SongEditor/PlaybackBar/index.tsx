@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { CapoSheet } from "@/components/CapoSheet";
 import { IconButton } from "@/components/ui";
 import { usePlaybackStore } from "@/hooks/useStores";
 import { findSoundingEvent, findUpcomingEvent } from "@/lib/audio";
@@ -33,8 +34,8 @@ export function PlaybackBar({ song }: { song: Song }): ReactElement {
   const loopSectionId = usePlaybackStore((state) => state.loopSectionId);
   const playSong = usePlaybackStore((state) => state.playSong);
   const stop = usePlaybackStore((state) => state.stop);
-  const [isPracticeOpen, setIsPracticeOpen] = useState(false);
-  const closePractice = useCallback(() => setIsPracticeOpen(false), []);
+  const [openSheet, setOpenSheet] = useState<"practice" | "shapes" | null>(null);
+  const closeSheet = useCallback(() => setOpenSheet(null), []);
   const events = useMemo(() => getNoteEvents(song), [song]);
   useSongPlayback(song);
 
@@ -57,13 +58,14 @@ export function PlaybackBar({ song }: { song: Song }): ReactElement {
         event={event}
         shapeChord={shapeEvent?.chord}
         isCompact={isCompact}
+        onPressShape={() => setOpenSheet("shapes")}
       />
       <View style={styles.controls}>
         <PlaybackStatus song={song} position={position} chord={event?.chord ?? null} />
         <IconButton
           icon={SlidersHorizontal}
           aria-label={t("practice.open")}
-          onPress={() => setIsPracticeOpen(true)}
+          onPress={() => setOpenSheet("practice")}
         />
         {section && song.sections.length > 1 && <LoopButton section={section} />}
         <IconButton
@@ -75,7 +77,8 @@ export function PlaybackBar({ song }: { song: Song }): ReactElement {
           onPress={isActive ? stop : () => playSong(song)}
         />
       </View>
-      {isPracticeOpen && <PracticeSheet song={song} onClose={closePractice} />}
+      {openSheet === "practice" && <PracticeSheet song={song} onClose={closeSheet} />}
+      {openSheet === "shapes" && <CapoSheet song={song} onClose={closeSheet} />}
     </View>
   );
 }

@@ -209,8 +209,17 @@ describe("playback stops for good", () => {
   });
 });
 
-it("resets the speed and the loop range when the song is closed", async () => {
-  const { getState } = await playSong({ speedPercent: 50, loopSectionId: chorusId });
+it("resets the song's practice options when it is closed", async () => {
+  const { getState } = await playSong({
+    speedPercent: 50,
+    loopSectionId: chorusId,
+    scaleType: "blues",
+  });
   getState().closeSong(song.id);
-  expect(getState()).toMatchObject({ status: "stopped", speedPercent: 100, loopSectionId: null });
+  expect(getState()).toMatchObject({
+    status: "stopped",
+    speedPercent: 100,
+    loopSectionId: null,
+    scaleType: null,
+  });
 });

@@ -60,7 +60,13 @@ it("shows a guitarist the shape of the sounding chord", async () => {
   const { advancePlayback } = await openEditor({ settings: { instrument: "guitar" } });
   await press("Play");
   advancePlayback(6.5);
-  expect(screen.getByRole("img", { name: /A minor/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^A minor shape/ })).toBeOnTheScreen();
+});
+
+it("opens every shape of the song from the shape beside the piano", async () => {
+  await openEditor();
+  await press(/^C major shape/);
+  expect(screen.getByRole("button", { name: /^E minor shape/ })).toBeOnTheScreen();
 });
 
 it.each(["Stop", "Back"])("releases the track on %s", async (buttonName) => {
@@ -110,6 +116,7 @@ it("re-renders only two chips and its own controls when a bar passes", async () 
   expect(renderedLabels).toEqual([
     "Verse bar 1: C major, one",
     "Verse bar 2: F major, four",
+    "F major shape: 1, 3, 3, 2, 1, 1",
     "Practice options",
     "Loop this section",
     "Stop",
@@ -169,5 +176,18 @@ describe("the practice sheet", () => {
     expect(screen.getByLabelText(/^Guitar: C/, BEHIND_SHEET)).toBeOnTheScreen();
     const { highlightedPitchClasses } = screen.UNSAFE_getByType(InstrumentDiagram).props;
     expect(new Set(highlightedPitchClasses)).toEqual(new Set([0, 4, 7]));
+  });
+
+  it("shows the blues scale over a blues", async () => {
+    await renderEditor(createSong("A7 | D7 | A7 | E7", { key: toKey("A") }));
+    await setPracticeSwitch("Show scale", true);
+    expect(screen.getByLabelText("Guitar: A, C, D, E flat, E, G", BEHIND_SHEET)).toBeOnTheScreen();
+  });
+
+  it("shows the scale that the user chooses", async () => {
+    await openEditor();
+    await setPracticeSwitch("Show scale", true);
+    await selectSegment("Scale", "Pentatonic");
+    expect(screen.getByLabelText("Guitar: C, D, E, G, A", BEHIND_SHEET)).toBeOnTheScreen();
   });
 });
