@@ -51,8 +51,6 @@ export type FakeBilling = Billing & {
 type FakeBillingOptions = {
   storage: KeyValueStorage;
   clock: Clock;
-  /** Overrides the default, an active subscription. Stored state overrides both. */
-  initialState?: Partial<FakeBillingState>;
 };
 
 function toEntitlement({ subscription, changedAt }: FakeBillingState): Entitlement {
@@ -69,17 +67,12 @@ function toEntitlement({ subscription, changedAt }: FakeBillingState): Entitleme
   }
 }
 
-export function createFakeBilling({
-  storage,
-  clock,
-  initialState,
-}: FakeBillingOptions): FakeBilling {
+export function createFakeBilling({ storage, clock }: FakeBillingOptions): FakeBilling {
   const stateStore = createStore<FakeBillingState>(() => ({
     offer: "paidPlans",
     behaviour: "succeed",
-    subscription: "active",
+    subscription: "none",
     changedAt: clock.now(),
-    ...initialState,
   }));
   const stateLoaded = loadState();
 

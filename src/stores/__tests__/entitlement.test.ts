@@ -17,6 +17,7 @@ function createDevice() {
   const storage = createFakeStorage();
   const clock = { now: jest.fn(() => CHECKED_AT) };
   const billing = createFakeBilling({ storage: createFakeStorage(), clock });
+  billing.stateStore.setState({ subscription: "active" });
   return { storage, clock, billing, secureStorage: createFakeStorage(), createId: randomUUID };
 }
 
