@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { songSchema } from "@/lib/song";
-import { type SyncClient, type VersionedSong, versionSchema } from "@/lib/sync";
+import { type PullPage, type SyncClient, versionSchema } from "@/lib/sync";
 
 import { readEventStream } from "./eventStream";
 import { assertStatus, createRequestSender, parseBody } from "./httpClient";
@@ -27,6 +27,8 @@ const changeSchema = z.object({
   version: versionSchema,
 }) satisfies z.ZodMiniType<Schemas["VersionedSong"]>;
 
+const songIdSchema = z.object({ song: z.object({ id: z.string() }) });
+
 const pullResponseSchema = z.object({
   changes: z.array(z.unknown()),
   nextSince: z.int(),
@@ -35,16 +37,20 @@ const pullResponseSchema = z.object({
   epoch: z.string(),
 }) satisfies z.ZodMiniType<Omit<Schemas["PullResponse"], "changes">>;
 
-/** Validating a whole page in one task would block the UI for several frames. */
-async function parseChanges(changes: readonly unknown[]): Promise<VersionedSong[]> {
-  const parsedChanges: VersionedSong[] = [];
-  for (const [index, change] of changes.entries()) {
+type ParsedChanges = Pick<PullPage, "changes" | "skippedSongIds">;
+
+async function parseChanges(rawChanges: readonly unknown[]): Promise<ParsedChanges> {
+  const parsed: ParsedChanges = { changes: [], skippedSongIds: [] };
+  for (const [index, rawChange] of rawChanges.entries()) {
+    // Validating a whole page in one task would block the UI for several frames.
     if (index > 0 && index % CHANGES_PER_TASK === 0) {
       await new Promise((resolve) => setTimeout(resolve, 0));
     }
-    parsedChanges.push(parseBody(change, changeSchema));
+    const result = changeSchema.safeParse(rawChange);
+    if (result.success) parsed.changes.push(result.data);
+    else parsed.skippedSongIds.push(parseBody(rawChange, songIdSchema).song.id);
   }
-  return parsedChanges;
+  return parsed;
 }
 
 export function createSyncClient(serverUrl: string): SyncClient {
@@ -89,7 +95,7 @@ export function createSyncClient(serverUrl: string): SyncClient {
       }
       assertStatus(response, 200);
       const page = parseBody(response.data, pullResponseSchema);
-      return { type: "page", ...page, changes: await parseChanges(page.changes) };
+      return { type: "page", ...page, ...(await parseChanges(page.changes)) };
     },
 
     watchChanges: (context, onEvent) => readEventStream(`${baseUrl}/events`, context, onEvent),

@@ -24,10 +24,11 @@ function describeSync(state: SyncState, refusedCount: number, t: TFunction<"sync
   const status = selectSyncStatus(state);
   if (status !== "syncing") return t(`detail.${status}`);
 
-  const { progress, lastRound, pendingCount } = state;
+  const { progress, lastRound, pendingCount, skippedCount } = state;
   if (progress) return t(`detail.${progress.direction}`, { count: progress.songCount });
   if (lastRound === "failed") return t("detail.failed");
   if (refusedCount > 0) return t("detail.refused", { count: refusedCount });
+  if (skippedCount > 0) return t("detail.skipped", { count: skippedCount });
   return pendingCount > 0 ? t("detail.pending", { count: pendingCount }) : t("detail.checking");
 }
 

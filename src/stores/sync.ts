@@ -26,6 +26,8 @@ export type SyncState = {
   account: Account | null;
   /** The number of songs with an edit that the server has not acknowledged. */
   pendingCount: number;
+  /** The number of the account's songs that this app version cannot read. */
+  skippedCount: number;
   /** "incomplete" until a round has both pushed and pulled everything. */
   lastRound: "incomplete" | "complete" | "failed";
   progress: SyncProgress | null;
@@ -55,7 +57,8 @@ type SyncStoreDependencies = {
 export function selectSyncStatus(state: SyncState): SyncStatus {
   if (!state.isAvailable || !state.isEnabled) return "off";
   if (!state.isSignedIn) return "notSignedIn";
-  const isUpToDate = state.lastRound === "complete" && state.pendingCount === 0;
+  const isUpToDate =
+    state.lastRound === "complete" && state.pendingCount === 0 && state.skippedCount === 0;
   return isUpToDate && state.progress === null ? "synced" : "syncing";
 }
 
@@ -83,6 +86,7 @@ export function createSyncStore(dependencies: SyncStoreDependencies): StoreApi<S
           pushSong: (change) => getClient().pushSong({ token, signal }, change),
           pullSongs: (position) => getClient().pullSongs({ token, signal }, position),
           onProgress: (progress) => setUnlessStopped({ progress }),
+          onPullComplete: (skippedCount) => setUnlessStopped({ skippedCount }),
         });
         setUnlessStopped({ lastRound: isComplete ? "complete" : "incomplete", progress: null });
         return isComplete;
@@ -100,7 +104,13 @@ export function createSyncStore(dependencies: SyncStoreDependencies): StoreApi<S
       repository.clearRefusals();
       const session = activeSession;
       const isEnabled = settingsStore.getState().syncEnabled;
-      set({ isEnabled, isSignedIn: session !== null, lastRound: "incomplete", progress: null });
+      set({
+        isEnabled,
+        isSignedIn: session !== null,
+        lastRound: "incomplete",
+        progress: null,
+        skippedCount: 0,
+      });
       if (!syncClient || !isEnabled || !session) return;
 
       scheduler = new SyncScheduler({
@@ -131,6 +141,7 @@ export function createSyncStore(dependencies: SyncStoreDependencies): StoreApi<S
       isSignedIn: false,
       account: null,
       pendingCount: 0,
+      skippedCount: 0,
       lastRound: "incomplete",
       progress: null,
 

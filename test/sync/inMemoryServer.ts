@@ -135,7 +135,7 @@ export class InMemoryServer {
     const hasMore = rows.length > pageRows.length;
     const nextSince = (hasMore ? pageRows.at(-1)?.accountRevision : undefined) ?? account.revision;
     const changes = pageRows.map((row) => row.change);
-    return { type: "page", changes, nextSince, baseline, hasMore, epoch };
+    return { type: "page", changes, skippedSongIds: [], nextSince, baseline, hasMore, epoch };
   }
 
   /** Sends the current account revision at once. Returns a function that closes the stream. */

@@ -172,6 +172,65 @@ describe("a song over the quota", () => {
   });
 });
 
+describe("a pulled song that fails validation", () => {
+  /** The phone retitles the song "Newer", which stands for content that the tablet cannot read. */
+  async function pullInvalidSong() {
+    const pair = await launchPair();
+    jest.spyOn(pair.tablet.client, "pullSongs").mockImplementation(async ({ token }, position) => {
+      const page = pair.server.pullSongs(token, position);
+      if (page.type !== "page") return page;
+      const invalidChanges = page.changes.filter(({ song }) => song.title === "Newer");
+      return {
+        ...page,
+        changes: page.changes.filter((change) => !invalidChanges.includes(change)),
+        skippedSongIds: invalidChanges.map(({ song }) => song.id),
+      };
+    });
+    rename(pair.phone, pair.songId, "Newer");
+    await waitForSync();
+    return pair;
+  }
+
+  test("blocks no other song", async () => {
+    const { phone, tablet } = await pullInvalidSong();
+    addSong(phone, "Second");
+    await waitForSync();
+    expect(tablet.listTitles()).toContain("Second");
+  });
+
+  test("keeps the status from reading synced", async () => {
+    expect((await pullInvalidSong()).tablet.getStatus()).toBe("syncing");
+  });
+
+  test("is no longer counted after a valid edit", async () => {
+    const { phone, tablet, songId } = await pullInvalidSong();
+    rename(phone, songId, "Valid");
+    await waitForSync();
+    expect(tablet.getStatus()).toBe("synced");
+  });
+
+  test("keeps its local copy through a pull from 0", async () => {
+    const { server, tablet } = await pullInvalidSong();
+    server.restoreBackup(server.createBackup());
+    tablet.sync.getState().syncNow();
+    await waitForSync();
+    expect(tablet.listTitles()).toEqual(["Original"]);
+  });
+
+  test("is not overwritten by an edit of the local copy", async () => {
+    const { phone, tablet, songId } = await pullInvalidSong();
+    rename(tablet, songId, "Tablet");
+    await waitForSync();
+    expect(phone.listTitles()).toEqual(["Newer", "Tablet"]);
+  });
+
+  test("arrives at the launch of an app version that can read it", async () => {
+    const { server, tablet } = await pullInvalidSong();
+    const [updated] = await Promise.all([launchDevice(server, tablet), waitForSync()]);
+    expect(updated.listTitles()).toEqual(["Newer"]);
+  });
+});
+
 describe("a first sync of 1,000 songs", () => {
   async function launchWithLibrary() {
     const server = new InMemoryServer();

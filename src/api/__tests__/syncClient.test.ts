@@ -73,11 +73,14 @@ describe("bodies", () => {
     await expect(client.pushSong(CONTEXT, CHANGE)).rejects.toMatchObject({ code: "serverFailure" });
   });
 
-  test("a page with an invalid song is rejected", async () => {
-    const changes = [{ ...CHANGE, song: { ...CHANGE.song, tempo: 0 } }];
+  test("an invalid song is skipped, and the rest of its page is kept", async () => {
+    const changes = [{ ...CHANGE, song: { ...CHANGE.song, id: "invalid", tempo: 0 } }, CHANGE];
     const page = { changes, nextSince: 1, baseline: 1, hasMore: false, epoch: "e1" };
     const client = await connectToReply(200, page);
-    await expect(client.pullSongs(CONTEXT, START)).rejects.toMatchObject({ code: "serverFailure" });
+    expect(await client.pullSongs(CONTEXT, START)).toMatchObject({
+      changes: [CHANGE],
+      skippedSongIds: ["invalid"],
+    });
   });
 });
 

@@ -36,6 +36,8 @@ export type PullPosition = { since: number; baseline: number };
 export type PullPage = {
   type: "page";
   changes: VersionedSong[];
+  /** The page's songs that failed validation, for example because a newer app version wrote them. */
+  skippedSongIds: string[];
   nextSince: number;
   baseline: number;
   hasMore: boolean;

@@ -1,5 +1,6 @@
 export {
   isUnauthorized,
+  type PullPage,
   type PullPosition,
   type PullResult,
   type PushResult,

@@ -17,11 +17,13 @@ const cursorSchema = z.object({
   baseline: z.int(),
   /** During a pull from 0, the local songs that no page has listed yet. */
   unlistedSongIds: z.array(z.string()),
+  /** The songs before `since` whose latest version failed validation. */
+  skippedSongIds: z.array(z.string()),
 });
 
 type Cursor = z.infer<typeof cursorSchema>;
 
-const START_POSITION = { since: 0, baseline: 0, unlistedSongIds: [] };
+const START_POSITION = { since: 0, baseline: 0, unlistedSongIds: [], skippedSongIds: [] };
 
 /** `fraction` is from 0 to 1. `songCount` counts the songs transferred so far in this round. */
 export type SyncProgress = { direction: "push" | "pull"; songCount: number; fraction: number };
@@ -32,11 +34,14 @@ export type SyncRound = {
   pullSongs(position: PullPosition): Promise<PullResult>;
   /** Called only when the transfer takes more than one batch or page. */
   onProgress(progress: SyncProgress): void;
+  /** Called after a pull's last page, with the number of the account's songs that were skipped. */
+  onPullComplete(skippedCount: number): void;
 };
 
 /** Exchanges songs between a repository and the server. docs/sync.md describes the protocol. */
 export class SyncEngine {
   private lastRound: Promise<unknown> = Promise.resolve();
+  private isFirstRound = true;
 
   constructor(
     private readonly repository: SongRepository,
@@ -55,13 +60,20 @@ export class SyncEngine {
 
   private async exchangeSongs(round: SyncRound): Promise<boolean> {
     await this.repository.load();
-    const storedCursor = parseRecord(await this.storage.getItem(CURSOR_KEY), cursorSchema);
-    const cursor =
-      storedCursor?.accountId === round.accountId
-        ? storedCursor
-        : await this.startHistory(round.accountId, null);
+    const cursor = await this.loadCursor(round.accountId);
+    this.isFirstRound = false;
     const cursorAfterPush = await this.pushPendingSongs(round, cursor);
     return cursorAfterPush !== null && this.pullChanges(round, cursorAfterPush);
+  }
+
+  private async loadCursor(accountId: string): Promise<Cursor> {
+    const cursor = parseRecord(await this.storage.getItem(CURSOR_KEY), cursorSchema);
+    if (cursor?.accountId !== accountId) return this.startHistory(accountId, null);
+    // The app may have been updated since the last launch, and can then read the skipped songs.
+    if (this.isFirstRound && cursor.skippedSongIds.length > 0) {
+      return this.saveCursor({ ...cursor, ...START_POSITION });
+    }
+    return cursor;
   }
 
   /** Returns the cursor to pull from, or null if the epoch changed. */
@@ -111,7 +123,10 @@ export class SyncEngine {
         return false;
       }
       cursor = await this.applyPage(checkedCursor, result);
-      if (!result.hasMore) return true;
+      if (!result.hasMore) {
+        round.onPullComplete(cursor.skippedSongIds.length);
+        return true;
+      }
       songCount += result.changes.filter(({ song }) => !song.deleted).length;
       // Only a pull from 0 knows its end, the baseline. A later pull reports no progress.
       if (cursor.since < cursor.baseline) {
@@ -122,7 +137,10 @@ export class SyncEngine {
   }
 
   private async applyPage(cursor: Cursor, page: PullPage): Promise<Cursor> {
-    const listedSongIds = new Set(page.changes.map(({ song }) => song.id));
+    const listedSongIds = new Set([
+      ...page.changes.map(({ song }) => song.id),
+      ...page.skippedSongIds,
+    ]);
     const candidateSongIds =
       cursor.since === 0 ? this.repository.listSongIds() : cursor.unlistedSongIds;
     const unlistedSongIds = candidateSongIds.filter((songId) => !listedSongIds.has(songId));
@@ -135,6 +153,10 @@ export class SyncEngine {
       since: page.nextSince,
       baseline: page.baseline,
       unlistedSongIds: page.hasMore ? unlistedSongIds : [],
+      skippedSongIds: [
+        ...cursor.skippedSongIds.filter((songId) => !listedSongIds.has(songId)),
+        ...page.skippedSongIds,
+      ],
     });
   }
 

@@ -55,6 +55,7 @@ export class Device {
         pushSong: (change) => this.sendRequest(process, () => server.pushSong(token, change)),
         pullSongs: (position) => this.sendRequest(process, () => server.pullSongs(token, position)),
         onProgress: () => undefined,
+        onPullComplete: () => undefined,
       })
       .catch(() => false)
       .then(() => (process.isSyncing = false));
