@@ -6,7 +6,10 @@ import { useScaleViewStore, useSelectionStore } from "./useStores";
 
 /** The root that the user picked for scales, or until then the selected key's tonic. */
 export function useScaleRoot(): ScaleRoot {
-  const pickedRoot = useScaleViewStore((state) => state.root);
+  const selectedRoot = useScaleViewStore((state) => state.root);
   const tonic = useSelectionStore((state) => state.key.root);
-  return useMemo(() => pickedRoot ?? { pitchClass: tonic, spelling: null }, [pickedRoot, tonic]);
+  return useMemo(
+    () => selectedRoot ?? { pitchClass: tonic, spelling: null },
+    [selectedRoot, tonic],
+  );
 }

@@ -1,18 +1,16 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { AppText, ChipRow, Notice, SectionLabel, Touchable } from "@/components/ui";
-import { usePlaybackStore } from "@/hooks/useStores";
+import { AppText, ChipRow, Notice, SectionLabel } from "@/components/ui";
 import { useTuning } from "@/hooks/useTuning";
-import { findChordShapes, getShapeNotes, hasChordShapes } from "@/lib/instruments";
+import { findChordShapes, hasChordShapes } from "@/lib/instruments";
 import type { Song } from "@/lib/song";
 import type { Chord } from "@/lib/theory";
-import { createThemedStyles, radii, spacing } from "@/themes";
+import { spacing } from "@/themes";
 
-import { ChordShapeDiagram } from "../ChordShapeDiagram";
 import { useShapeLabels } from "../ChordShapeDiagram/useShapeLabels";
-
-const DIAGRAM_HEIGHT = 88;
+import { ChordShapeTile } from "../ChordShapeTile";
 
 /**
  * The shapes of a concert chord under the song's capo, easiest first, with a heading. A tap plays a
@@ -20,9 +18,7 @@ const DIAGRAM_HEIGHT = 88;
  */
 export function ChordShapeRow({ chord, song }: { chord: Chord; song: Song }): ReactElement | null {
   const { t } = useTranslation("instruments");
-  const styles = useStyles();
   const tuning = useTuning();
-  const playNotes = usePlaybackStore((state) => state.playNotes);
   const { formatSoundingChord, formatShapeChord, speakShape } = useShapeLabels(song);
   const { capoFret } = song;
   const shapes = useMemo(() => findChordShapes(chord, tuning, capoFret), [chord, tuning, capoFret]);
@@ -49,14 +45,12 @@ export function ChordShapeRow({ chord, song }: { chord: Chord; song: Song }): Re
       ) : (
         <ChipRow>
           {shapes.map((shape) => (
-            <Touchable
+            <ChordShapeTile
               key={shape.frets.join()}
               aria-label={speakShape(chord, shape)}
-              onPress={() => playNotes(getShapeNotes(shape, tuning, capoFret), tuning.instrument)}
-              style={styles.tile}
-            >
-              <ChordShapeDiagram shape={shape} height={DIAGRAM_HEIGHT} />
-            </Touchable>
+              shape={shape}
+              capoFret={capoFret}
+            />
           ))}
         </ChipRow>
       )}
@@ -64,14 +58,6 @@ export function ChordShapeRow({ chord, song }: { chord: Chord; song: Song }): Re
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   caption: { marginHorizontal: spacing.xs },
-  tile: {
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-    borderRadius: radii.chip,
-    borderCurve: "continuous",
-    backgroundColor: colors.fill,
-  },
-}));
+});

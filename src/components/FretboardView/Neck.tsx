@@ -35,7 +35,7 @@ function centerBox(x: number, y: number, width: number, height: number): ViewSty
 }
 
 /** From 3 points for a bass's low strings to 1 point from middle C upwards. */
-function getStringThickness(openMidi: number): number {
+function getStringStrokeWidth(openMidi: number): number {
   return Math.max(1, 1 + (60 - openMidi) / 16);
 }
 
@@ -89,7 +89,7 @@ export const Neck = memo(function Neck({ instrument, strings, geometry }: NeckPr
         <View
           key={index}
           style={[
-            centerBox(boardX, getY(index), boardWidth, getStringThickness(openMidi)),
+            centerBox(boardX, getY(index), boardWidth, getStringStrokeWidth(openMidi)),
             styles.string,
           ]}
         />

@@ -5,8 +5,8 @@ import { View, type ViewStyle } from "react-native";
 import { AppText, Touchable, useContentWidth } from "@/components/ui";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import {
-  type FretPosition,
-  listFretPositions,
+  type NeckPosition,
+  listNeckPositions,
   spellOpenStrings,
   STRING_INSTRUMENTS,
   type StringInstrument,
@@ -15,7 +15,7 @@ import { toPitchClass } from "@/lib/theory";
 
 import { DiagramViewport } from "../DiagramViewport";
 import { NoteMarker } from "../NoteMarker";
-import { type DiagramProps, getMarkerEmphasis } from "../NoteMarker/diagram";
+import { type DiagramProps, useMarkerProps } from "../NoteMarker/diagram";
 import { useNoteLabels } from "../NoteMarker/useNoteLabels";
 import { createFretboardGeometry } from "./geometry";
 import { Neck } from "./Neck";
@@ -27,21 +27,13 @@ type FretboardViewProps = DiagramProps & {
 };
 
 /** A scale on a neck that opens at the nut: on the left, or on the right when left-handed. */
-export function FretboardView({
-  instrument,
-  strings,
-  isLeftHanded,
-  notes,
-  labelMode = "notes",
-  highlightedPitchClasses,
-  activeMidi,
-  onPressNote,
-  isCompact = false,
-  expandedHeight,
-}: FretboardViewProps): ReactElement {
+export function FretboardView(props: FretboardViewProps): ReactElement {
+  const { instrument, strings, isLeftHanded } = props;
+  const { notes, activeMidi, onPressNote, isCompact = false, expandedHeight } = props;
   const { t } = useTranslation("instruments");
   const { formatNote } = useNoteNames();
-  const { formatLabel, speakScaleNote, speakScaleNotes } = useNoteLabels();
+  const { speakScaleNote, speakScaleNotes } = useNoteLabels();
+  const getMarkerProps = useMarkerProps(props);
   const [viewportWidth, setViewportWidth] = useState(useContentWidth());
   const { hasFrets, maxFret } = STRING_INSTRUMENTS[instrument];
   const stringCount = strings.length;
@@ -62,7 +54,7 @@ export function FretboardView({
   );
 
   const notesByPitchClass = new Map(notes.map((note) => [note.pitchClass, note]));
-  const positions = listFretPositions(strings, [...notesByPitchClass.keys()], geometry.lastFret);
+  const positions = listNeckPositions(strings, [...notesByPitchClass.keys()], geometry.lastFret);
   // Of the positions that sound a pitch, the one nearest the nut is lit.
   const activePosition = positions.find(({ midi }) => midi === activeMidi);
 
@@ -78,7 +70,7 @@ export function FretboardView({
     };
   }
 
-  function speakPosition({ stringIndex, fret }: FretPosition): string {
+  function speakPosition({ stringIndex, fret }: NeckPosition): string {
     const stringNumber = stringCount - stringIndex;
     if (fret === 0) return t("diagram.openString", { stringNumber });
     return hasFrets
@@ -86,7 +78,7 @@ export function FretboardView({
       : t("diagram.semitones", { stringNumber, count: fret });
   }
 
-  function renderMarker(position: FretPosition): ReactElement | null {
+  function renderMarker(position: NeckPosition): ReactElement | null {
     const { stringIndex, fret, midi } = position;
     const note = notesByPitchClass.get(toPitchClass(midi));
     if (!note) return null;
@@ -94,10 +86,8 @@ export function FretboardView({
     const style = getCellStyle(stringIndex, fret);
     const marker = (
       <NoteMarker
-        note={note}
-        label={formatLabel(note, labelMode)}
+        {...getMarkerProps(note, position === activePosition)}
         size={geometry.markerSize}
-        emphasis={getMarkerEmphasis(note, position === activePosition, highlightedPitchClasses)}
       />
     );
     return onPressNote ? (

@@ -2,6 +2,7 @@ import type { LabelMode, ScaleNote } from "@/lib/scales";
 import type { PitchClass } from "@/lib/theory";
 
 import type { MarkerEmphasis } from ".";
+import { useNoteLabels } from "./useNoteLabels";
 
 /** The props that the fretboard and the keyboard share. */
 export type DiagramProps = {
@@ -19,7 +20,7 @@ export type DiagramProps = {
   expandedHeight?: number;
 };
 
-export function getMarkerEmphasis(
+function getMarkerEmphasis(
   note: ScaleNote,
   isSounding: boolean,
   highlightedPitchClasses: DiagramProps["highlightedPitchClasses"],
@@ -27,4 +28,19 @@ export function getMarkerEmphasis(
   if (isSounding) return "sounding";
   if (!highlightedPitchClasses?.length) return "normal";
   return highlightedPitchClasses.includes(note.pitchClass) ? "normal" : "muted";
+}
+
+type MarkerProps = { note: ScaleNote; label: string; emphasis: MarkerEmphasis };
+
+/** Returns a function that gives a note's `NoteMarker` props in this diagram. */
+export function useMarkerProps({
+  labelMode = "notes",
+  highlightedPitchClasses,
+}: DiagramProps): (note: ScaleNote, isSounding: boolean) => MarkerProps {
+  const { formatLabel } = useNoteLabels();
+  return (note, isSounding) => ({
+    note,
+    label: formatLabel(note, labelMode),
+    emphasis: getMarkerEmphasis(note, isSounding, highlightedPitchClasses),
+  });
 }

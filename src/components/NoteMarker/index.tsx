@@ -36,7 +36,9 @@ function getMarkerPaint(
 ): MarkerPaint {
   if (emphasis === "muted") {
     const { fill, strongBorder, secondaryText } = colors;
-    return { fill, stroke: strongBorder, strokeWidth: 1, text: secondaryText };
+    return isInverted
+      ? { fill: colors.text, stroke: secondaryText, strokeWidth: 1, text: colors.background }
+      : { fill, stroke: strongBorder, strokeWidth: 1, text: secondaryText };
   }
   const foreground = isInverted ? colors.background : colors.text;
   const background = isInverted ? colors.text : colors.background;

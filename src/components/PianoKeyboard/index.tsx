@@ -11,27 +11,21 @@ import { createThemedStyles, sizes, spacing, useTheme } from "@/themes";
 
 import { DiagramViewport } from "../DiagramViewport";
 import { NoteMarker } from "../NoteMarker";
-import { type DiagramProps, getMarkerEmphasis } from "../NoteMarker/diagram";
+import { type DiagramProps, useMarkerProps } from "../NoteMarker/diagram";
 import { useNoteLabels } from "../NoteMarker/useNoteLabels";
 import { createKeyboardGeometry, type KeyFrame } from "./geometry";
 
 const PIANO = getDefaultTuning("piano");
 
 /** A scale on a keyboard that opens at the root's middle octave. Every key can be played. */
-export function PianoKeyboard({
-  notes,
-  labelMode = "notes",
-  highlightedPitchClasses,
-  activeMidi,
-  onPressNote,
-  isCompact = false,
-  expandedHeight,
-}: DiagramProps): ReactElement {
+export function PianoKeyboard(props: DiagramProps): ReactElement {
+  const { notes, activeMidi, onPressNote, isCompact = false, expandedHeight } = props;
   const { t } = useTranslation("instruments");
   const { isDark } = useTheme();
   const styles = useStyles();
   const { speakNote } = useNoteNames();
-  const { formatLabel, speakScaleNote, speakScaleNotes } = useNoteLabels();
+  const { speakScaleNote, speakScaleNotes } = useNoteLabels();
+  const getMarkerProps = useMarkerProps(props);
   const [viewportWidth, setViewportWidth] = useState(useContentWidth());
   const { width, height, markerSize, keys, initialOffset } = createKeyboardGeometry({
     startMidi: getStartMidi(notes, PIANO),
@@ -64,10 +58,9 @@ export function PianoKeyboard({
       >
         {note && (
           <NoteMarker
-            note={note}
-            label={formatLabel(note, labelMode)}
+            {...getMarkerProps(note, key === activeKey)}
             size={markerSize}
-            emphasis={getMarkerEmphasis(note, key === activeKey, highlightedPitchClasses)}
+
             isInverted={isBlack !== isDark}
           />
         )}

@@ -25,9 +25,9 @@ export function RootSheet({ scale, onClose }: RootSheetProps): ReactElement {
   const root = useScaleRoot();
   const selectRoot = useScaleViewStore((state) => state.selectRoot);
 
-  function pickRoot(pickedRoot: ScaleRoot): void {
+  function selectRootAndClose(selectedRoot: ScaleRoot): void {
     onClose();
-    selectRoot(pickedRoot);
+    selectRoot(selectedRoot);
   }
 
   function toRootChoice(pitchClass: PitchClass): Choice<PitchClass> {
@@ -48,7 +48,7 @@ export function RootSheet({ scale, onClose }: RootSheetProps): ReactElement {
         columnCount={4}
         choices={PITCH_CLASSES.map(toRootChoice)}
         value={root.pitchClass}
-        onChange={(pitchClass) => pickRoot({ pitchClass, spelling: null })}
+        onChange={(pitchClass) => selectRootAndClose({ pitchClass, spelling: null })}
       />
       {isBlackKey(root.pitchClass) && (
         <>
@@ -61,7 +61,7 @@ export function RootSheet({ scale, onClose }: RootSheetProps): ReactElement {
               return { value: spelling, label: formatNote(name), spokenLabel: speakNote(name) };
             })}
             value={getRootSpelling(scale, root)}
-            onChange={(spelling) => pickRoot({ ...root, spelling })}
+            onChange={(spelling) => selectRootAndClose({ ...root, spelling })}
           />
         </>
       )}

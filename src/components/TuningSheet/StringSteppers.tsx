@@ -6,7 +6,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { AppText, Card, Chip, ChipRow, IconButton, Touchable } from "@/components/ui";
+import {
+  AppText,
+  Card,
+  Chip,
+  ChipRow,
+  IconButton,
+  Touchable,
+  useContentWidth,
+} from "@/components/ui";
 import { useNoteNames } from "@/hooks/useNoteNames";
 import { usePlaybackStore } from "@/hooks/useStores";
 import {
@@ -28,6 +36,7 @@ export function StringSteppers({ draft, onChange }: StringSteppersProps): ReactE
   const playNote = usePlaybackStore((state) => state.playNote);
   const { instrument, strings } = draft;
   const { stringCount, openStringMidi } = STRING_INSTRUMENTS[instrument];
+  const fitsOneRow = strings.length * sizes.touchTarget <= useContentWidth();
 
   function retuneString(stringIndex: number, midi: number): void {
     onChange(strings.map((openMidi, index) => (index === stringIndex ? midi : openMidi)));
@@ -40,7 +49,7 @@ export function StringSteppers({ draft, onChange }: StringSteppersProps): ReactE
         {spellOpenStrings(strings).map(({ midi, name, octave }, index) => {
           const stringNumber = strings.length - index;
           return (
-            <View key={stringNumber} style={styles.stepper}>
+            <View key={stringNumber} style={[styles.stepper, !fitsOneRow && styles.wrappedStepper]}>
               <IconButton
                 icon={ChevronUp}
                 variant="plain"
@@ -101,6 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
   },
   stepper: { alignItems: "center" },
+  wrappedStepper: { width: "25%" },
   note: {
     minWidth: sizes.touchTarget,
     alignItems: "center",

@@ -13,7 +13,7 @@ export type Cue = {
 };
 
 /** Keeps a time on a boundary from being rounded into the cue before it. */
-const EPSILON_SECONDS = 1e-6;
+export const EPSILON_SECONDS = 1e-6;
 
 /** A time past the end of `plan` wraps to its first bar if it loops, and stays in its last if not. */
 function locateBar(plan: TrackPlan, seconds: number): { barIndex: number; offsetSeconds: number } {

@@ -1,5 +1,5 @@
 export { getStepSeconds, renderClip, renderSequence } from "./clips";
-export { getCueAt, mapTrackSeconds, type Cue } from "./cues";
+export { EPSILON_SECONDS, getCueAt, mapTrackSeconds, type Cue } from "./cues";
 export { findSoundingEvent, findUpcomingEvent } from "./eventLookup";
 export { decodeSampleBank, type SampleBank } from "./sampleBank";
 export { createSongRenderer, type SongRenderer } from "./songRenderer";

@@ -4,7 +4,7 @@ import { SAMPLE_RATE, toFrameCount } from "./wav";
 const CLICK_SECONDS = 0.02;
 const CLICK_DECAY_SECONDS = 0.004;
 
-function synthesiseClick(frequencyHz: number, peak: number): Int16Array {
+function synthesizeClick(frequencyHz: number, peak: number): Int16Array {
   return Int16Array.from({ length: toFrameCount(CLICK_SECONDS) }, (_, index) => {
     const seconds = index / SAMPLE_RATE;
     const envelope = Math.exp(-seconds / CLICK_DECAY_SECONDS);
@@ -12,8 +12,8 @@ function synthesiseClick(frequencyHz: number, peak: number): Int16Array {
   });
 }
 
-const ACCENTED_CLICK = synthesiseClick(2_000, 4_700);
-const UNACCENTED_CLICK = synthesiseClick(1_500, 2_200);
+const ACCENTED_CLICK = synthesizeClick(2_000, 4_700);
+const UNACCENTED_CLICK = synthesizeClick(1_500, 2_200);
 
 export function addClick(
   target: Int16Array,

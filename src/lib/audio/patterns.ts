@@ -90,7 +90,9 @@ const listArpeggioStrikes: Pattern = (event, context) => {
   const { eighthsPerPulse } = context;
   const steps = listArpeggioSteps(event.voicing.notes, event.pulseCount * eighthsPerPulse);
   const noteStrikes = steps.map((notes, index) => {
-    const repeatIndex = steps.findIndex((other, at) => at > index && other[0] === notes[0]);
+    const repeatIndex = steps.findIndex(
+      (other, otherIndex) => otherIndex > index && other[0] === notes[0],
+    );
     const endIndex = repeatIndex === -1 ? steps.length : repeatIndex;
     const startPulse = event.startPulse + index / eighthsPerPulse;
     const pulseCount = (endIndex - index) / eighthsPerPulse;

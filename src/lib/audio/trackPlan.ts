@@ -108,7 +108,7 @@ export function getBarKey({ events }: TrackBar): string {
 }
 
 export function isSamePlan(first: TrackPlan, second: TrackPlan): boolean {
-  const serialisePlan = (plan: TrackPlan): string =>
+  const serializePlan = (plan: TrackPlan): string =>
     JSON.stringify({ ...plan, bars: plan.bars.map((bar) => [bar.position, getBarKey(bar)]) });
-  return serialisePlan(first) === serialisePlan(second);
+  return serializePlan(first) === serializePlan(second);
 }

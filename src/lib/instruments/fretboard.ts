@@ -4,14 +4,14 @@ import { type NoteName, type PitchClass, toPitchClass } from "@/lib/theory";
 
 import { getOctave } from "./pitch";
 
-export type FretPosition = { stringIndex: number; fret: number; midi: number };
+export type NeckPosition = { stringIndex: number; fret: number; midi: number };
 
 /** Every position up to `maxFret` that sounds one of `pitchClasses`, by fret and then by string. */
-export function listFretPositions(
+export function listNeckPositions(
   strings: readonly number[],
   pitchClasses: readonly PitchClass[],
   maxFret: number,
-): FretPosition[] {
+): NeckPosition[] {
   return Array.from({ length: maxFret + 1 }, (_, fret) =>
     strings.map((openMidi, stringIndex) => ({ stringIndex, fret, midi: openMidi + fret })),
   )

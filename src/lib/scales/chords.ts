@@ -2,7 +2,7 @@ import { type Chord, type ChordQuality, getChordPitchClasses, type NoteName } fr
 
 import type { ScaleNote } from "./spelling";
 
-export type ChordFamily = "triads" | "sevenths" | "colours";
+export type ChordFamily = "triads" | "sevenths" | "suspendedAndSixths";
 
 /** `rootName` is spelled as in the scale. */
 export type ScaleChord = { chord: Chord; rootName: NoteName };
@@ -10,7 +10,7 @@ export type ScaleChord = { chord: Chord; rootName: NoteName };
 const FAMILY_QUALITIES: Record<ChordFamily, readonly ChordQuality[]> = {
   triads: ["maj", "min", "dim", "aug"],
   sevenths: ["maj7", "7", "m7", "m7b5", "dim7", "mMaj7", "7b5", "7#5"],
-  colours: ["sus2", "sus4", "6", "m6"],
+  suspendedAndSixths: ["sus2", "sus4", "6", "m6"],
 };
 
 /** The chords of `family` whose every tone is in `notes`, in the order of their roots. */

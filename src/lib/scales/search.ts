@@ -4,7 +4,7 @@ import { type Scale, SCALES } from "./catalog";
 import { normalizeScaleName } from "./normalization";
 
 /** `alias` is the alias that matched, or null when the name did. */
-export type ScaleMatch = { scale: Scale; alias: string | null };
+export type ScaleSearchResult = { scale: Scale; alias: string | null };
 
 type SearchText = { words: string[]; joinedWords: string };
 
@@ -19,10 +19,10 @@ function toSearchText(normalizedText: string): SearchText {
   return { words, joinedWords: words.join("") };
 }
 
-let searchIndex: (ScaleMatch & SearchText)[][] | null = null;
+let searchIndex: (ScaleSearchResult & SearchText)[][] | null = null;
 
 /** One list a scale: its name, then its aliases. Built on first use, to keep it out of start-up. */
-function getSearchIndex(): (ScaleMatch & SearchText)[][] {
+function getSearchIndex(): (ScaleSearchResult & SearchText)[][] {
   searchIndex ??= SCALES.map((scale) =>
     [null, ...scale.aliases].map((alias) => ({
       scale,
@@ -43,10 +43,10 @@ function rankName(name: SearchText, query: SearchText): number {
   return isInfix ? 4 : Infinity;
 }
 
-function findMatches(query: SearchText): ScaleMatch[] {
-  const rankedMatches: (ScaleMatch & { rank: number })[] = [];
+function findMatches(query: SearchText): ScaleSearchResult[] {
+  const rankedMatches: (ScaleSearchResult & { rank: number })[] = [];
   for (const names of getSearchIndex()) {
-    let bestMatch: (ScaleMatch & { rank: number }) | null = null;
+    let bestMatch: (ScaleSearchResult & { rank: number }) | null = null;
     for (const name of names) {
       const rank = rankName(name, query) + (name.alias === null ? 0 : 1);
       if (rank < (bestMatch?.rank ?? Infinity)) {
@@ -77,6 +77,6 @@ export function parseQueryRoot(query: string, noteNames: NoteNameSystem): NoteNa
  * a leading root. An empty query matches every scale, in catalog order.
  * @example searchScales("aeolian")[0].scale.name // "natural minor"
  */
-export function searchScales(query: string): ScaleMatch[] {
+export function searchScales(query: string): ScaleSearchResult[] {
   return findMatches(toSearchText(normalizeScaleName(query).replace(LEADING_ROOT, "")));
 }

@@ -11,9 +11,9 @@ import type { Level } from "@/stores/settings";
 import { createThemedStyles, radii, sizes, spacing, useTheme } from "@/themes";
 
 const FAMILY_ORDER: Record<Level, readonly ChordFamily[]> = {
-  beginner: ["triads", "colours", "sevenths"],
-  intermediate: ["triads", "sevenths", "colours"],
-  advanced: ["sevenths", "triads", "colours"],
+  beginner: ["triads", "suspendedAndSixths", "sevenths"],
+  intermediate: ["triads", "sevenths", "suspendedAndSixths"],
+  advanced: ["sevenths", "triads", "suspendedAndSixths"],
 };
 
 type ScaleChordsProps = {

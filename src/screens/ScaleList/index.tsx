@@ -31,7 +31,7 @@ import { spacing } from "@/themes";
 
 import { NoResults } from "./NoResults";
 import { ScaleRow } from "./ScaleRow";
-import { buildSections, CATEGORY_ORDER } from "./sections";
+import { buildSections, CATEGORIES_BY_LEVEL } from "./sections";
 
 export function ScaleListScreen(): ReactElement {
   const { t } = useTranslation("scales");
@@ -87,7 +87,7 @@ export function ScaleListScreen(): ReactElement {
         <SearchField placeholder={t("search")} value={query} onChangeText={changeQuery} />
         <View role="radiogroup" aria-label={t("category")}>
           <ChipRow>
-            {[null, ...CATEGORY_ORDER[level]].map((value) => (
+            {[null, ...CATEGORIES_BY_LEVEL[level]].map((value) => (
               <Chip
                 key={value ?? "all"}
                 label={value ? t(`categories.${value}`) : t("allCategories")}

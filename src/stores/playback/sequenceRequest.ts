@@ -1,9 +1,6 @@
-import { getStepSeconds, renderSequence, type SampleBank } from "@/lib/audio";
+import { EPSILON_SECONDS, getStepSeconds, renderSequence, type SampleBank } from "@/lib/audio";
 
 import type { TrackRequest } from "./trackPlayer";
-
-/** Keeps a time on a step boundary from being rounded into the step before it. */
-const EPSILON_SECONDS = 1e-6;
 
 /** A track of evenly spaced steps that plays once and reports the sounding step's index. */
 export function createSequenceRequest(options: {

@@ -2,7 +2,7 @@ import type { ChordShape } from "./types";
 
 const STRING_SPACING = 14;
 const FRET_SPACING = 17;
-const FRET_COUNT = 4;
+const BOX_ROW_COUNT = 4;
 /** Holds the fret label on one side, and centres the grid on the other. */
 const SIDE_MARGIN = 20;
 /** Holds the open and muted marks. */
@@ -42,10 +42,10 @@ function createCross(x: number): Line[] {
 export function layoutChordShape(shape: ChordShape, isLeftHanded: boolean): ChordShapeLayout {
   const { frets, fingers, barre } = shape;
   const frettedFrets = frets.flatMap((fret) => (fret ? [fret] : []));
-  const firstFret = Math.max(0, ...frettedFrets) > FRET_COUNT ? Math.min(...frettedFrets) : 1;
+  const firstFret = Math.max(0, ...frettedFrets) > BOX_ROW_COUNT ? Math.min(...frettedFrets) : 1;
   const left = SIDE_MARGIN;
   const right = left + (frets.length - 1) * STRING_SPACING;
-  const bottom = TOP_MARGIN + FRET_COUNT * FRET_SPACING;
+  const bottom = TOP_MARGIN + BOX_ROW_COUNT * FRET_SPACING;
   const width = right + SIDE_MARGIN;
 
   const getX = (stringIndex: number): number =>
@@ -77,7 +77,7 @@ export function layoutChordShape(shape: ChordShape, isLeftHanded: boolean): Chor
         const x = getX(index);
         return { x1: x, y1: TOP_MARGIN, x2: x, y2: bottom, strokeWidth: 1 };
       }),
-      ...Array.from({ length: FRET_COUNT + 1 }, (_, index) =>
+      ...Array.from({ length: BOX_ROW_COUNT + 1 }, (_, index) =>
         createRow(TOP_MARGIN + index * FRET_SPACING, 1),
       ),
     ],

@@ -5,7 +5,7 @@ import { screen } from "@testing-library/react-native";
 import { SCALE_CATEGORIES } from "@/lib/scales";
 import { LEVELS } from "@/stores/settings";
 
-import { CATEGORY_ORDER } from "../sections";
+import { CATEGORIES_BY_LEVEL } from "../sections";
 
 it("spells each scale on the selected key's tonic", async () => {
   await renderScaleList("E");
@@ -21,7 +21,7 @@ it.each([
 });
 
 it.each(LEVELS)("lists every category for the %s level", (level) => {
-  expect([...CATEGORY_ORDER[level]].sort()).toEqual([...SCALE_CATEGORIES].sort());
+  expect([...CATEGORIES_BY_LEVEL[level]].sort()).toEqual([...SCALE_CATEGORIES].sort());
 });
 
 it("filters by category", async () => {
