@@ -49,6 +49,18 @@ async function openSongAction(page: Page, action: string): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: "songs-empty" },
+  {
+    name: "startup-failure",
+    async prepare(page) {
+      await page.addInitScript(() => {
+        const getItem = localStorage.getItem.bind(localStorage);
+        Storage.prototype.getItem = (key) => {
+          if (key === "settings") throw new Error("Storage is unreadable");
+          return getItem(key);
+        };
+      });
+    },
+  },
   createListScene("list", undefined),
   createListScene("no-results", (page) => page.getByRole("searchbox").fill("lighthouse")),
   createListScene("new", (page) => press(page, "New song")),
@@ -87,6 +99,15 @@ export const scenes: Scene[] = [
     open: (page) => openSong(page, blankSong.title),
   },
   { name: "editor-long", state: { songs: [longSong] }, open: (page) => openSong(page, LONG_TITLE) },
+  {
+    name: "editor-meter-confirmation",
+    state: { songs: [longSong] },
+    async open(page) {
+      await openSong(page, LONG_TITLE);
+      await press(page, /^Time signature/);
+      await choose(page, /^3\/4/);
+    },
+  },
   {
     name: "editor-chord-advanced",
     state: { songs: [longSong], settings: { level: "advanced", numbering: "nashville" } },

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type DimensionValue, View } from "react-native";
 
-import { AppText } from "@/components/ui";
+import { AppText, useContentWidth } from "@/components/ui";
 import { useNotation } from "@/hooks/useNotation";
 import { isBlackKey } from "@/lib/instruments";
 import {
@@ -19,6 +19,8 @@ import {
 import { createThemedStyles, fonts, useTheme } from "@/themes";
 
 const BLACK_KEY_WIDTH = 0.66;
+/** Keeps the keys in proportion on a tablet. */
+const MIN_KEY_ASPECT_RATIO = 1.9;
 const HIGHEST_MIDI = 72;
 
 type MiniPianoProps = {
@@ -58,6 +60,7 @@ export function MiniPiano({
     (_, index) => lowestMidi + index,
   );
   const whiteKeys = allKeys.filter((midi) => !isBlackKey(midi));
+  const keyWidth = useContentWidth() / whiteKeys.length;
   const toPercent = (keyCount: number): DimensionValue => `${(100 * keyCount) / whiteKeys.length}%`;
   const spokenNotes = notes.map((midi) => speakNote(spellNote(midi, concertKey, chord)));
 
@@ -104,7 +107,7 @@ export function MiniPiano({
           ? t("piano.sounding", { notes: spokenNotes.join(", ") })
           : t("piano.silent")
       }
-      style={[styles.keyboard, { height }]}
+      style={[styles.keyboard, { height: Math.max(height, keyWidth * MIN_KEY_ASPECT_RATIO) }]}
     >
       {whiteKeys.map(renderKey)}
       {allKeys.filter(isBlackKey).map(renderKey)}

@@ -8,3 +8,4 @@ export * from "./sectionEdits";
 export * from "./selectors";
 export * from "./songEdits";
 export { countCodePoints, truncateText } from "./text";
+export type { SectionDraft } from "./sectionContent";

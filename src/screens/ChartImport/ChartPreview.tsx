@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
 
+import { SectionPreview } from "@/components/BarGrid";
 import { useNotation } from "@/hooks/useNotation";
 import type { Chart } from "@/lib/import";
 import type { Transposition } from "@/lib/theory";
 
 import { NoticeList } from "./NoticeList";
-import { SectionPreview } from "./SectionPreview";
 
 type ChartPreviewProps = { chart: Chart; transposition: Transposition };
 
@@ -19,7 +19,7 @@ export const ChartPreview = memo(function ChartPreview({
     <>
       <NoticeList notices={chart.notices} severity="warning" />
       {chart.sections.map((section, index) => (
-        <SectionPreview key={index} section={section} notation={notation} />
+        <SectionPreview key={index} section={section} describeChord={notation.describeChord} />
       ))}
       <NoticeList notices={chart.notices} severity="remark" />
     </>

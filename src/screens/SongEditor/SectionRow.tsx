@@ -4,16 +4,16 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { BarRow, SectionTitle } from "@/components/BarGrid";
 import { EmptySlot } from "@/components/EmptySlot";
 import { AppText, haptics, IconButton, Touchable } from "@/components/ui";
 import { useEditSong } from "@/hooks/useEditSong";
 import { insertBar, type Section } from "@/lib/song";
 import { sizes, spacing, useTheme } from "@/themes";
 
-import { BarChip } from "./BarChip";
+import { EditableChip } from "./EditableChip";
 import type { BarsRow, EditorRow } from "./editorRows";
 import type { OpenEditorSheet } from "./editorSheet";
-import { BAR_GAP } from "./layoutBars";
 
 type SectionPartProps = { section: Section; onOpenSheet: OpenEditorSheet };
 
@@ -28,16 +28,11 @@ function useAddBar(section: Section): { "aria-label": string; onPress: () => voi
 }
 
 function SectionHeading({ section, onOpenSheet }: SectionPartProps): ReactElement {
-  const { t } = useTranslation(["editor", "music"]);
+  const { t } = useTranslation("editor");
   const addBarProps = useAddBar(section);
   return (
     <View style={styles.heading}>
-      <View style={styles.titles}>
-        <AppText variant="heading" role="heading" style={styles.name}>
-          {section.name}
-        </AppText>
-        <AppText variant="secondary">{t("music:barCount", { count: section.barCount })}</AppText>
-      </View>
+      <SectionTitle name={section.name} barCount={section.barCount} />
       <IconButton {...addBarProps} icon={Plus} variant="plain" />
       <IconButton
         icon={Ellipsis}
@@ -65,24 +60,12 @@ function Bars({
   onOpenSheet,
 }: SectionPartProps & BarsRow): ReactElement {
   return (
-    <View style={styles.bars}>
-      {cells.flatMap(({ barIndex, width, chordWidths }) => {
-        const labels = labelsByBar[barIndex];
-        if (!labels) return <AddBarSlot key={barIndex} section={section} width={width} />;
-        return (labels.length > 0 ? chordWidths : [width]).map((chipWidth, chordIndex) => (
-          <BarChip
-            key={`${barIndex} ${chordIndex}`}
-            section={section}
-            barIndex={barIndex}
-            chordIndex={chordIndex}
-            chordCount={labels.length}
-            label={labels[chordIndex]}
-            width={chipWidth}
-            onOpenSheet={onOpenSheet}
-          />
-        ));
-      })}
-    </View>
+    <BarRow
+      cells={cells}
+      labelsByBar={labelsByBar}
+      renderSlot={(slot) => <EditableChip {...slot} section={section} onOpenSheet={onOpenSheet} />}
+      renderExtraCell={(width) => <AddBarSlot section={section} width={width} />}
+    />
   );
 }
 
@@ -119,15 +102,5 @@ export const SectionRow = memo(function SectionRow({
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md, paddingTop: 2 },
-  titles: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    paddingVertical: spacing.xs,
-    columnGap: spacing.sm,
-  },
-  name: { flexShrink: 1 },
-  bars: { flexDirection: "row", gap: BAR_GAP, paddingBottom: BAR_GAP },
   lyrics: { minHeight: sizes.touchTarget, justifyContent: "center", padding: spacing.xs },
 });

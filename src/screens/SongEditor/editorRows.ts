@@ -1,7 +1,6 @@
+import { type BarCell, BARS_PER_ROW, layoutBars } from "@/components/BarGrid";
 import type { ChordLabel, Notation } from "@/hooks/useNotation";
 import { getSectionBars, type Section, SONG_LIMITS } from "@/lib/song";
-
-import { type BarCell, BARS_PER_ROW, layoutBars } from "./layoutBars";
 
 export type BarsRow = { cells: BarCell[]; labelsByBar: ChordLabel[][] };
 

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { BARS_PER_ROW } from "@/components/BarGrid";
 import { AppText } from "@/components/ui";
 import type { Notation } from "@/hooks/useNotation";
 import { getSectionBars, type Section } from "@/lib/song";
 import { createThemedStyles, radii, spacing, useTheme } from "@/themes";
-
-import { BARS_PER_ROW } from "../layoutBars";
 
 type BarStripProps = { section: Section; barIndex: number; notation: Notation };
 
