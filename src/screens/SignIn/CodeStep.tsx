@@ -4,12 +4,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Button, Notice, Screen, showToast } from "@/components/ui";
+import { AppText, Button, Notice, showToast } from "@/components/ui";
 import { useServices } from "@/hooks/useStores";
 import { CODE_LENGTH, extractCodeDigits, type Session } from "@/lib/sync";
 import { spacing, useTheme } from "@/themes";
 
 import { CodeField } from "./CodeField";
+import { FormStep } from "./FormStep";
 import { StepHeader } from "./StepHeader";
 import { useCodeEntry } from "./useCodeEntry";
 import { useCountdown } from "./useCountdown";
@@ -37,17 +38,27 @@ export function CodeStep({ email, onVerified, onBack }: CodeStepProps): ReactEle
   }
 
   return (
-    <Screen
+    <FormStep
       onBack={onBack}
       footer={
         <Button label={t("signIn.verify")} isLoading={request === "verify"} onPress={submitCode} />
       }
+      header={
+        <StepHeader icon={Mail} title={t("signIn.codeTitle")}>
+          {t("signIn.codeMessage")} <AppText variant="bodyStrong">{email}</AppText>
+        </StepHeader>
+      }
+      field={
+        <>
+          <CodeField
+            code={code}
+            isInvalid={error?.isCodeInvalid ?? false}
+            onChangeCode={changeCode}
+          />
+          {error && <Notice tone="error" message={error.message} />}
+        </>
+      }
     >
-      <StepHeader icon={Mail} title={t("signIn.codeTitle")}>
-        {t("signIn.codeMessage")} <AppText variant="bodyStrong">{email}</AppText>
-      </StepHeader>
-      <CodeField code={code} isInvalid={error?.isCodeInvalid ?? false} onChangeCode={changeCode} />
-      {error && <Notice tone="error" message={error.message} />}
       <View style={styles.actions}>
         <Button
           label={t("signIn.paste")}
@@ -78,7 +89,7 @@ export function CodeStep({ email, onVerified, onBack }: CodeStepProps): ReactEle
       <AppText variant="secondary" isCentered>
         {t("signIn.codeHint")}
       </AppText>
-    </Screen>
+    </FormStep>
   );
 }
 

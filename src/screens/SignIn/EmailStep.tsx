@@ -2,11 +2,12 @@ import CloudSync from "lucide-react-native/icons/cloud-sync";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice, Screen, TextField } from "@/components/ui";
+import { Button, Notice, TextField } from "@/components/ui";
 import { useSyncStore } from "@/hooks/useStores";
 import { useSyncErrorMessage } from "@/hooks/useSyncErrorMessage";
 import { parseEmail, SyncError } from "@/lib/sync";
 
+import { FormStep } from "./FormStep";
 import { StepHeader } from "./StepHeader";
 
 type EmailStepProps = {
@@ -49,30 +50,35 @@ export function EmailStep({ initialEmail, onCodeSent, onBack }: EmailStepProps):
   }
 
   return (
-    <Screen
+    <FormStep
       onBack={onBack}
       footer={<Button label={t("signIn.sendCode")} isLoading={isSending} onPress={sendCode} />}
-    >
-      <StepHeader icon={CloudSync} title={t("signIn.emailTitle")}>
-        {t("signIn.emailMessage")}
-      </StepHeader>
-      <TextField
-        label={t("signIn.emailLabel")}
-        placeholder={t("signIn.emailPlaceholder")}
-        hint={t("signIn.emailHint")}
-        value={text}
-        error={isEmailInvalid ? t("errors.invalidEmail") : null}
-        onChangeText={handleChangeText}
-        onSubmitEditing={sendCode}
-        autoFocus
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        inputMode="email"
-        enterKeyHint="send"
-        submitBehavior="submit"
-      />
-      {errorMessage && <Notice tone="error" message={errorMessage} />}
-    </Screen>
+      header={
+        <StepHeader icon={CloudSync} title={t("signIn.emailTitle")}>
+          {t("signIn.emailMessage")}
+        </StepHeader>
+      }
+      field={
+        <>
+          <TextField
+            label={t("signIn.emailLabel")}
+            placeholder={t("signIn.emailPlaceholder")}
+            hint={errorMessage ? undefined : t("signIn.emailHint")}
+            value={text}
+            error={isEmailInvalid ? t("errors.invalidEmail") : null}
+            onChangeText={handleChangeText}
+            onSubmitEditing={sendCode}
+            autoFocus
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            inputMode="email"
+            enterKeyHint="send"
+            submitBehavior="submit"
+          />
+          {errorMessage && <Notice tone="error" message={errorMessage} />}
+        </>
+      }
+    />
   );
 }

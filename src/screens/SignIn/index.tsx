@@ -44,7 +44,7 @@ export function SignInScreen(): ReactElement {
     try {
       await signIn(email, session);
       isSignedInRef.current = true;
-      showToast(t("signIn.signedIn", { email }));
+      showToast(t("signIn.signedIn"));
       // The user may have left while the request was running.
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {

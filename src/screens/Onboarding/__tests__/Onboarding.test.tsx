@@ -1,7 +1,7 @@
+import { mockBackButton } from "@test/backButton";
 import { choose, press } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
-import { act, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
+import { screen } from "@testing-library/react-native";
 
 function renderFreshInstall() {
   return renderApp({
@@ -51,12 +51,11 @@ it("keeps the answer when going back", async () => {
 });
 
 it("goes back one step on Android's back button", async () => {
-  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+  const pressBackButton = mockBackButton();
   await renderFreshInstall();
   await press("Continue");
-  const [, handleBackPress] = addEventListener.mock.lastCall!;
 
-  act(() => void handleBackPress({ type: "hardwareBackPress", timeStamp: 0 }));
+  await pressBackButton();
 
   expect(screen.getByRole("heading", { name: "What do you play?" })).toBeOnTheScreen();
 });

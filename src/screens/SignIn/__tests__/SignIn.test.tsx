@@ -1,3 +1,4 @@
+import { mockBackButton } from "@test/backButton";
 import { createFakeClipboard } from "@test/fakes/clipboard";
 import { enterText, press } from "@test/interactions";
 import { advanceTime } from "@test/renderApp";
@@ -157,6 +158,13 @@ describe("code", () => {
     expect(screen.getByDisplayValue(TEST_EMAIL)).toBeOnTheScreen();
   });
 
+  test("Android's back button returns to the typed address", async () => {
+    const pressBackButton = mockBackButton();
+    await openCodeStep();
+    await pressBackButton();
+    expect(screen.getByDisplayValue(TEST_EMAIL)).toBeOnTheScreen();
+  });
+
   test("a token that cannot be stored is reported", async () => {
     const { services, code } = await openCodeStep();
     services.secureStorage.failsWrites = true;
@@ -171,7 +179,10 @@ describe("a different account", () => {
     await act(() => stores.sync.getState().signOut());
     await requestCode(OTHER_EMAIL);
     await enterCode(server.getMailedCode(OTHER_EMAIL));
-    return { countSongs: () => server.listSongs(server.createSession(OTHER_EMAIL).token).length };
+    return {
+      server,
+      countSongs: () => server.listSongs(server.createSession(OTHER_EMAIL).token).length,
+    };
   }
 
   test("receives the songs after a confirmation", async () => {
@@ -187,5 +198,14 @@ describe("a different account", () => {
     await advanceTime(60_000);
     expect(screen.getByText("Sync off")).toBeOnTheScreen();
     expect(countSongs()).toBe(0);
+  });
+
+  test("has its session ended by Android's back button", async () => {
+    const pressBackButton = mockBackButton();
+    const { server } = await verifyOtherAccount();
+    const endSession = jest.spyOn(server, "endSession");
+    await pressBackButton();
+    expect(endSession).toHaveBeenCalledTimes(1);
+    expect(screen.getByText("Sync off")).toBeOnTheScreen();
   });
 });
