@@ -13,7 +13,7 @@ import { useEntitlementStore, useServices } from "@/hooks/useStores";
 import { isEntitled } from "@/lib/entitlement";
 import { spacing } from "@/themes";
 
-import { StatusCard } from "./StatusCard";
+import { EntitlementCard } from "./EntitlementCard";
 
 const LIMITS = [
   { id: "songs", icon: ListMusic },
@@ -43,7 +43,7 @@ export function SubscriptionScreen(): ReactElement {
 
   return (
     <Screen title={t("subscription.title")} onBack={navigation.goBack}>
-      <StatusCard />
+      <EntitlementCard />
       {!isEntitled(status) && (
         <Button label={t("subscription.seePlans")} onPress={() => navigation.navigate("Paywall")} />
       )}

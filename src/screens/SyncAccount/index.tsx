@@ -6,21 +6,26 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { StatusCard } from "@/components/StatusCard";
+import { SyncProgressBar } from "@/components/SyncProgressBar";
 import { AppText, Button, ListGroup, ListRow, Screen, SwitchRow } from "@/components/ui";
 import { useSyncStore } from "@/hooks/useStores";
+import { useSyncSummary } from "@/hooks/useSyncSummary";
 import { useSyncSwitch } from "@/hooks/useSyncSwitch";
 import { spacing } from "@/themes";
 
 import { AccountActions } from "./AccountActions";
-import { StatusCard } from "./StatusCard";
 
 export function SyncAccountScreen(): ReactElement {
   const { t } = useTranslation("sync");
   const navigation = useNavigation();
+  const { status, icon, label, detail } = useSyncSummary();
   const email = useSyncStore((state) => (state.isSignedIn ? state.account?.email : undefined));
   return (
     <Screen title={t("title")} onBack={navigation.goBack}>
-      <StatusCard />
+      <StatusCard icon={icon} title={label} message={detail} isHighlighted={status === "synced"}>
+        <SyncProgressBar />
+      </StatusCard>
       {email === undefined ? <SignedOutControls /> : <SignedInControls email={email} />}
     </Screen>
   );
