@@ -26,6 +26,21 @@ import { usePlans } from "./usePlans";
 
 const MAX_COLUMN_WIDTH = 440;
 
+function Heading({ title, reason }: { title: string; reason?: string }): ReactElement {
+  return (
+    <View style={styles.titles}>
+      <AppText variant="detailTitle" role="heading" isCentered>
+        {title}
+      </AppText>
+      {reason && (
+        <AppText variant="secondary" isCentered>
+          {reason}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation(["paywall", "common"]);
   const navigation = useNavigation();
@@ -53,26 +68,16 @@ export function PaywallScreen(): ReactElement {
     navigation.goBack();
   }, [hasGainedAccess, navigation, t]);
 
-  function renderHeading(title: string, reason?: string): ReactElement {
-    return (
-      <View style={styles.titles}>
-        <AppText variant="detailTitle" role="heading" isCentered>
-          {title}
-        </AppText>
-        {reason && (
-          <AppText variant="secondary" isCentered>
-            {reason}
-          </AppText>
-        )}
-      </View>
-    );
+  function retryConnection(): void {
+    void refresh();
+    retry();
   }
 
   function renderContent(): ReactElement {
     if (wasEntitledAtOpen) {
       return (
         <>
-          {renderHeading(t("entitledTitle"))}
+          <Heading title={t("entitledTitle")} />
           <Benefits />
           <Button label={t("continue")} onPress={navigation.goBack} />
         </>
@@ -83,7 +88,7 @@ export function PaywallScreen(): ReactElement {
     if (request.status === "loaded" && request.plans.length === 0) {
       return (
         <>
-          {renderHeading(t("trialOver.title"), reason)}
+          <Heading title={t("trialOver.title")} reason={reason} />
           <AppText isCentered style={styles.message}>
             {t("trialOver.message")}
           </AppText>
@@ -94,15 +99,14 @@ export function PaywallScreen(): ReactElement {
 
     return (
       <>
-        {renderHeading(t("title"), reason)}
+        <Heading title={t("title")} reason={reason} />
         <Benefits />
-        {status === "unverified" && (
-          <Notice
-            message={t("unverified")}
-            action={{ label: t("checkAgain"), onPress: () => void refresh() }}
-          />
-        )}
-        <Offer request={request} onReloadPlans={retry} onContinueLimited={navigation.goBack} />
+        {status === "unverified" && <Notice message={t("unverified")} />}
+        <Offer
+          request={request}
+          onReloadPlans={retryConnection}
+          onContinueLimited={navigation.goBack}
+        />
       </>
     );
   }
