@@ -15,7 +15,8 @@ export function SyncSettingsRow(): ReactElement {
   const { status, icon, label, detail } = useSyncSummary();
   const switchProps = useSyncSwitch();
   const isAvailable = useSyncStore((state) => state.isAvailable);
-  const email = useSyncStore((state) => (state.isSignedIn ? state.account?.email : undefined));
+  const isSignedIn = useSyncStore((state) => state.isSignedIn);
+  const email = useSyncStore((state) => state.account?.email);
   const rowProps = { title: t("title"), icon, ...switchProps };
 
   if (!isAvailable) return <ListRow title={t("title")} icon={icon} subtitle={detail} />;
@@ -28,7 +29,7 @@ export function SyncSettingsRow(): ReactElement {
   return (
     <>
       <SwitchRow {...rowProps} {...(isSessionLost ? { subtitle: label } : { value: label })} />
-      {(email !== undefined || isSessionLost) && (
+      {(isSignedIn || isSessionLost) && (
         <>
           <ListSeparator />
           <ListRow
