@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import { createSong } from "@test/songs/createSong";
 
 import { choose, launchApp, openTab, press } from "./support/app";
@@ -21,56 +21,93 @@ const song = createSong({
 
 test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: "reduce" } });
 
-/** The text of each label that has a glyph or a shape outside its wedge. */
-function findOverflowingLabels(page: Page): Promise<string[]> {
-  return page
-    .locator('[data-testid^="wedge-label-"]')
-    .evaluateAll(async (labels: HTMLElement[]) => {
-      await new Promise(requestAnimationFrame);
-      const canvas = document.createElement("canvas").getContext("2d")!;
-      const range = document.createRange();
-
-      return labels.flatMap((label) => {
-        const boxes = [...label.querySelectorAll("path")].map((shape) =>
-          shape.getBoundingClientRect(),
-        );
-        const walker = document.createTreeWalker(label, NodeFilter.SHOW_TEXT);
-        for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-          const { fontSize, fontFamily } = getComputedStyle(node.parentElement!);
-          canvas.font = `${fontSize} ${fontFamily}`;
-          for (let index = 0; index < node.textContent!.length; index++) {
-            range.setStart(node, index);
-            range.setEnd(node, index + 1);
-            const { left, top } = range.getBoundingClientRect();
-            const ink = canvas.measureText(range.toString());
-            boxes.push(
-              new DOMRect(
-                left - ink.actualBoundingBoxLeft,
-                top + ink.fontBoundingBoxAscent - ink.actualBoundingBoxAscent,
-                ink.actualBoundingBoxLeft + ink.actualBoundingBoxRight,
-                ink.actualBoundingBoxAscent + ink.actualBoundingBoxDescent,
-              ),
-            );
-          }
-        }
-
-        const shapeId = label.dataset.testid!.replace("label", "shape");
-        const wedge = document.querySelector<SVGPathElement>(`[data-testid="${shapeId}"]`)!;
-        const toWedgeSpace = wedge.getScreenCTM()!.inverse();
-        const fits = boxes
-          .flatMap(({ left, right, top, bottom }) =>
-            [left, right].flatMap((x) => [new DOMPoint(x, top), new DOMPoint(x, bottom)]),
-          )
-          .map((corner) => corner.matrixTransform(toWedgeSpace))
-          .every((corner) => wedge.isPointInFill(corner) || wedge.isPointInStroke(corner));
-        return fits ? [] : [label.innerText.replace("\n", " ")];
-      });
-    });
+declare global {
+  interface Window {
+    /** The text of each label of the circle that has a glyph or a shape outside its wedge. */
+    findOverflowingLabels(): string[];
+  }
 }
 
-/** Presses a control wherever it is: the key sheet covers the overlay chips. */
-function activate(control: Locator): Promise<void> {
-  return control.dispatchEvent("click");
+/** Defines `window.findOverflowingLabels`, so that a loop over many states can run in the page. */
+async function exposeLabelCheck(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const canvas = document.createElement("canvas").getContext("2d")!;
+    const range = document.createRange();
+
+    function listInkBoxes(label: HTMLElement): DOMRect[] {
+      const boxes = [...label.querySelectorAll("path")].map((shape) =>
+        shape.getBoundingClientRect(),
+      );
+      const walker = document.createTreeWalker(label, NodeFilter.SHOW_TEXT);
+      for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+        const { fontSize, fontFamily } = getComputedStyle(node.parentElement!);
+        canvas.font = `${fontSize} ${fontFamily}`;
+        for (let index = 0; index < node.textContent!.length; index++) {
+          range.setStart(node, index);
+          range.setEnd(node, index + 1);
+          const { left, top } = range.getBoundingClientRect();
+          const ink = canvas.measureText(range.toString());
+          boxes.push(
+            new DOMRect(
+              left - ink.actualBoundingBoxLeft,
+              top + ink.fontBoundingBoxAscent - ink.actualBoundingBoxAscent,
+              ink.actualBoundingBoxLeft + ink.actualBoundingBoxRight,
+              ink.actualBoundingBoxAscent + ink.actualBoundingBoxDescent,
+            ),
+          );
+        }
+      }
+      return boxes;
+    }
+
+    function fitsWedge(label: HTMLElement): boolean {
+      const shapeId = label.dataset.testid!.replace("label", "shape");
+      const wedge = document.querySelector<SVGPathElement>(`[data-testid="${shapeId}"]`)!;
+      const toWedgeSpace = wedge.getScreenCTM()!.inverse();
+      return listInkBoxes(label)
+        .flatMap(({ left, right, top, bottom }) =>
+          [left, right].flatMap((x) => [new DOMPoint(x, top), new DOMPoint(x, bottom)]),
+        )
+        .map((corner) => corner.matrixTransform(toWedgeSpace))
+        .every((corner) => wedge.isPointInFill(corner) || wedge.isPointInStroke(corner));
+    }
+
+    window.findOverflowingLabels = () =>
+      [...document.querySelectorAll<HTMLElement>('[data-testid^="wedge-label-"]')]
+        .filter((label) => !fitsWedge(label))
+        .map((label) => label.innerText.replace("\n", " "));
+  });
+}
+
+/**
+ * Shows every overlay in each of the 15 keys of the open key sheet. The loop runs in the page, and
+ * clicks through the DOM because the sheet covers the overlay chips.
+ */
+function findOverflowsInListedKeys(page: Page): Promise<string[]> {
+  return page.evaluate(async (overlayNames) => {
+    const keyChoices = document.querySelectorAll<HTMLElement>(
+      '[role="dialog"] [aria-label="Key"] [role="radio"]',
+    );
+    if (keyChoices.length !== 15) throw new Error(`expected 15 keys, got ${keyChoices.length}`);
+    const waitForFrame = () => new Promise(requestAnimationFrame);
+    const overflows: string[] = [];
+    for (const keyChoice of keyChoices) {
+      // React renders the key and the first overlay together.
+      keyChoice.click();
+      for (const [index, name] of overlayNames.entries()) {
+        const chip = document.querySelector<HTMLElement>(`[role="radio"][aria-label="${name}"]`)!;
+        chip.click();
+        // React usually renders a click in a microtask, so most overlays need no frame.
+        await Promise.resolve();
+        while (chip.ariaChecked !== "true" || keyChoice.ariaChecked !== "true")
+          await waitForFrame();
+        // A new key's rotation is set in one frame and applied in the next.
+        if (index === 0) await waitForFrame().then(waitForFrame);
+        overflows.push(...window.findOverflowingLabels());
+      }
+    }
+    return overflows;
+  }, OVERLAYS);
 }
 
 for (const theme of THEMES) {
@@ -92,24 +129,14 @@ for (const theme of THEMES) {
       await choose(page, "Sevenths");
       await press(page, "Close");
       await press(page, /^Key: /);
-      const keyChoices = page
-        .getByRole("dialog", { name: "Key" })
-        .locator('[aria-label="Key"] [role="radio"]');
-      await expect(keyChoices).toHaveCount(15);
+      await exposeLabelCheck(page);
 
-      const overflows = new Set<string>();
-      for (const mode of ["Major", "Minor"]) {
-        await choose(page, mode);
-        for (const keyChoice of await keyChoices.all()) {
-          await activate(keyChoice);
-          for (const overlay of OVERLAYS) {
-            await activate(page.locator(`[role="radio"][aria-label="${overlay}"]`));
-            for (const text of await findOverflowingLabels(page)) overflows.add(text);
-          }
-        }
-      }
+      await choose(page, "Major");
+      const majorOverflows = await findOverflowsInListedKeys(page);
+      await choose(page, "Minor");
+      const minorOverflows = await findOverflowsInListedKeys(page);
 
-      expect([...overflows]).toEqual([]);
+      expect(new Set([...majorOverflows, ...minorOverflows])).toEqual(new Set());
     });
   }
 }
@@ -121,14 +148,19 @@ for (const notation of NOTATIONS) {
     await launchApp(page, { settings: { theme: "colourblind", ...notation } });
     await openTab(page, "Circle");
     await choose(page, "Play chords");
+    await exposeLabelCheck(page);
 
-    const overflows: string[] = [];
-    for (const wedge of await getCircle(page)
+    const overflows = await getCircle(page)
       .getByRole("button", { name: /^[A-H] / })
-      .all()) {
-      await activate(wedge);
-      overflows.push(...(await findOverflowingLabels(page)));
-    }
+      .evaluateAll(async (wedges: HTMLElement[]) => {
+        const labels: string[] = [];
+        for (const wedge of wedges) {
+          wedge.click();
+          await new Promise(requestAnimationFrame);
+          labels.push(...window.findOverflowingLabels());
+        }
+        return labels;
+      });
 
     expect(overflows).toEqual([]);
   });

@@ -36,4 +36,13 @@ export const scenes: Scene[] = [
   { name: "theory-hub", state: BEGINNER, open: (page) => openTab(page, "Theory") },
   ...createCardScenes("", BEGINNER),
   ...createCardScenes("-advanced", ADVANCED),
+  {
+    name: "theory-text",
+    state: { selection: { key: createKey(9, "minor") }, settings: { level: "intermediate" } },
+    async open(page) {
+      await openTab(page, "Theory");
+      await press(page, new RegExp(`^${CARD_TITLES.circle}`));
+      await page.getByText(/backbone of jazz/).evaluate((text) => text.scrollIntoView());
+    },
+  },
 ];

@@ -141,12 +141,10 @@ const styles = StyleSheet.create({
   titleLine: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
     paddingRight: spacing.xs,
   },
-  link: { maxWidth: "100%", flexDirection: "row", alignItems: "center" },
+  link: { flexGrow: 1, flexBasis: 120, flexDirection: "row", alignItems: "center" },
   title: { flexShrink: 1 },
-
   hintIcon: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
