@@ -1,12 +1,10 @@
 import { expect, test } from "@playwright/test";
 
 import { choose, launchApp, openTab, press } from "./support/app";
+import { FRESH_INSTALL } from "./support/freshInstall";
 
 test("a new user goes from launch to a first chord in seven taps", async ({ page }) => {
-  await launchApp(page, {
-    settings: { hasCompletedOnboarding: false },
-    billing: { subscription: "none" },
-  });
+  await launchApp(page, FRESH_INSTALL);
 
   for (let step = 1; step <= 4; step++) await press(page, "Continue");
   await press(page, "Start trial");

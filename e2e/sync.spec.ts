@@ -4,11 +4,11 @@ import { randomUUID } from "node:crypto";
 
 import { SERVER_URL_STORAGE_KEY } from "@dev/storageKeys";
 import { type Browser, expect, type Page, test } from "@playwright/test";
+import type { InitialState } from "@test/initialState";
 import { createSong } from "@test/songs/createSong";
 
-import type { Song } from "@/lib/song";
-
-import { launchApp, openTab, press } from "./support/app";
+import { choose, launchApp, openSong, openTab, press } from "./support/app";
+import { FRESH_INSTALL } from "./support/freshInstall";
 import { enterCode, openSignIn, submitEmail } from "./support/signIn";
 import { SERVER_BUILD_TIMEOUT_MS, startSyncServer, type SyncServer } from "./support/syncServer";
 
@@ -28,14 +28,33 @@ test.beforeAll(async ({ baseURL }) => {
 test.afterAll(() => server.close());
 test.afterEach(({ browser }) => Promise.all(browser.contexts().map((context) => context.close())));
 
-async function launchSignedInDevice(browser: Browser, email: string, songs: Song[]) {
+async function launchDevice(browser: Browser, state: InitialState) {
   const page = await (await browser.newContext()).newPage();
-  await launchApp(page, { songs, storageItems: { [SERVER_URL_STORAGE_KEY]: server.url } });
-  await openSignIn(page);
+  await launchApp(page, { ...state, storageItems: { [SERVER_URL_STORAGE_KEY]: server.url } });
+  return page;
+}
+
+async function completeSignIn(page: Page, email: string) {
   await submitEmail(page, email);
   await page.getByText("Check your email").waitFor();
   await enterCode(page, server.getMailedCode(email));
+}
+
+async function signInFromSettings(page: Page, email: string) {
+  await openSignIn(page);
+  await completeSignIn(page, email);
   await expect(page.getByRole("switch", { name: "Sync" })).toBeChecked();
+  await openTab(page, "Songs");
+}
+
+/** Goes from a fresh install to the trial, as a ukulele player who reads German note names. */
+async function launchGermanUkuleleDevice(browser: Browser) {
+  const page = await launchDevice(browser, FRESH_INSTALL);
+  await choose(page, "Ukulele");
+  for (let step = 1; step <= 4; step++) await press(page, "Continue");
+  await press(page, "Start trial");
+  await openTab(page, "Settings");
+  await page.getByText("B H", { exact: true }).click();
   await openTab(page, "Songs");
   return page;
 }
@@ -47,8 +66,10 @@ function findSong(page: Page, title: string) {
 async function launchPair(browser: Browser) {
   const email = `${randomUUID()}@example.com`;
   const song = createSong("C | Am | F | G", { id: randomUUID(), title: "Original" });
-  const phone = await launchSignedInDevice(browser, email, [song]);
-  const tablet = await launchSignedInDevice(browser, email, []);
+  const phone = await launchDevice(browser, { songs: [song] });
+  await signInFromSettings(phone, email);
+  const tablet = await launchDevice(browser, {});
+  await signInFromSettings(tablet, email);
   await findSong(tablet, "Original").waitFor();
   return { phone, tablet };
 }
@@ -65,6 +86,25 @@ async function renameSong(page: Page, title: string, newTitle: string) {
   const titleField = await typeNewTitle(page, title, newTitle);
   await titleField.press("Enter");
 }
+
+test("a ukulele lesson with German names reaches a second device", async ({ browser }) => {
+  const email = `${randomUUID()}@example.com`;
+  const phone = await launchGermanUkuleleDevice(browser);
+  await press(phone, "Create song");
+  await press(phone, /^Paste/);
+  await phone.getByRole("textbox").last().fill("{title: Übung 1}\n| G | Hm | B | D7 |");
+  await press(phone, "Create song");
+  await press(phone, "Back");
+  await signInFromSettings(phone, email);
+
+  const tablet = await launchGermanUkuleleDevice(browser);
+  await press(tablet, "Songs on another device? Sign in");
+  await completeSignIn(tablet, email);
+  await openSong(tablet, "Übung 1");
+  await press(tablet, /bar 2: H minor/);
+
+  await expect(tablet.getByRole("button", { name: "H minor shape: 4, 2, 2, 2" })).toBeVisible();
+});
 
 test("a device that was offline shows the new title within a minute", async ({ browser }) => {
   const { phone, tablet } = await launchPair(browser);

@@ -4,12 +4,8 @@ import type { InitialState } from "@test/initialState";
 import { serializeRecord } from "@/lib/sync";
 
 import { choose, openTab, press } from "../support/app";
+import { FRESH_INSTALL } from "../support/freshInstall";
 import type { Scene } from "../support/scene";
-
-const FRESH_INSTALL: InitialState = {
-  settings: { hasCompletedOnboarding: false },
-  billing: { subscription: "none" },
-};
 
 const UNVERIFIED: InitialState = {
   billing: { behaviour: "unreachable" },
@@ -127,4 +123,5 @@ export const scenes: Scene[] = [
       await press(page, /^Typeface/);
     },
   },
+  { name: "dev-panel", open: (page) => page.keyboard.press("Control+.") },
 ];

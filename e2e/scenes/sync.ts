@@ -38,6 +38,11 @@ const SYNCED_PAGE = {
   epoch: EPOCH,
 };
 
+const PAGE_WITH_INVALID_SONG = {
+  ...SYNCED_PAGE,
+  changes: [...SYNCED_PAGE.changes, { song: { id: "song-3" } }],
+};
+
 /** Answers the app's requests by method and first path segment. The defaults succeed. */
 function mockServer(overrides: Record<string, Reply> = {}): Scene["prepare"] {
   const replies: Record<string, Reply> = {
@@ -180,6 +185,10 @@ const accountScenes = [
     replies: { "PUT /songs": replyWith(422) },
     steps: [openAccount, waitForText(/couldn't take/)],
   }),
+  createScene("sync-account-skipped", {
+    replies: { "GET /songs": replyWith(200, PAGE_WITH_INVALID_SONG) },
+    steps: [openAccount, waitForText(/needs a newer Fifthwise/)],
+  }),
   createScene("sync-account-progress", {
     replies: { "GET /songs": stalledDownload },
     steps: [openAccount, waitForText("100 songs downloaded")],
@@ -206,6 +215,7 @@ const accountScenes = [
 ];
 
 const songListScenes = [
+  createScene("sync-list-empty", { state: { ...SIGNED_OUT, songs: [] }, steps: [] }),
   createScene("sync-list-synced", { steps: [waitForText("Synced")] }),
   createScene("sync-list-refused", {
     replies: { "PUT /songs": replyWith(422) },
