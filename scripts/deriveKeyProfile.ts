@@ -28,7 +28,7 @@ function reportCrossValidation(songs: readonly CorpusSong[]): void {
     const results = folds.flatMap(({ profile, testItems }) =>
       testItems
         .flatMap(listSamples)
-        .map((sample) => ({ sample, key: findBestKey(sample.features, profile) })),
+        .map((sample) => ({ sample, key: findBestKey(sample.chords, profile) })),
     );
     const tonicHits = results.filter(({ sample, key }) => key.root === sample.tonic);
     const keyHits = tonicHits.filter(({ sample, key }) => key.mode === sample.mode);

@@ -1,4 +1,4 @@
-import { toPitchClass } from "@/lib/theory";
+import { type Chord, toPitchClass } from "@/lib/theory";
 import {
   CANDIDATE_KEYS,
   KEY_FEATURE_ROW_COUNT,
@@ -11,7 +11,10 @@ import {
 import type { CorpusSong } from "../corpus";
 import { parseLabels } from "./symbols";
 
-export type KeySample = Pick<CorpusSong, "tonic" | "mode"> & { features: KeyFeature[] };
+export type KeySample = Pick<CorpusSong, "tonic" | "mode"> & {
+  chords: Chord[];
+  features: KeyFeature[];
+};
 type WeightedSample = KeySample & { weight: number };
 type MutableProfile = { major: number[][]; minor: number[][] };
 
@@ -21,7 +24,8 @@ const L2_PENALTY = 0.0005;
 
 function createSample({ tonic, mode }: CorpusSong, sections: CorpusSong["sections"]): KeySample {
   const labels = sections.flatMap((section) => section.bars.flat());
-  return { tonic, mode, features: listKeyFeatures(parseLabels(labels)) };
+  const chords = parseLabels(labels);
+  return { tonic, mode, chords, features: listKeyFeatures(chords) };
 }
 
 export function createSongSample(song: CorpusSong): KeySample {

@@ -1,6 +1,6 @@
 import { toChords, toKey } from "@test/songs/createSong";
 
-import { findBestKey, listKeyFeatures } from "@/lib/theory/keyFeatures";
+import { findBestKey } from "@/lib/theory/keyFeatures";
 
 import type { CorpusSong } from "../../corpus";
 import { countSymbolOutcomes } from "../coverage";
@@ -39,5 +39,5 @@ test("coverage tells exact, conventional and simplified chords apart", () => {
 
 test("a profile trained in one key finds the same progression in another", () => {
   const profile = trainKeyProfile([createCorpusSong(["D:min", "G:7", "C:maj"])]);
-  expect(findBestKey(listKeyFeatures(toChords("Bm E7 A")), profile)).toEqual(toKey("A"));
+  expect(findBestKey(toChords("Bm E7 A"), profile)).toEqual(toKey("A"));
 });

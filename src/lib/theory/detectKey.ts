@@ -11,7 +11,7 @@ import type { Key } from "./keys";
  * @example detectKey([dm7, g7, cmaj7]) // C major
  */
 export function detectKey(chords: readonly Chord[]): Key {
-  return findBestKey(listKeyFeatures(chords), keyProfile);
+  return findBestKey(chords, keyProfile);
 }
 
 /** How well `key` explains `chords`. Only the differences between keys are meaningful. */

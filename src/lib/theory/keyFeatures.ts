@@ -1,5 +1,5 @@
 import { type Chord, isSameChord } from "./chords";
-import { createKey, type Key, type Mode } from "./keys";
+import { createKey, getRelativeKey, type Key, type Mode } from "./keys";
 import { type PitchClass, toPitchClass } from "./notes";
 import { type ChordQuality, getTriadQuality } from "./qualities";
 
@@ -87,9 +87,26 @@ export const CANDIDATE_KEYS = (["major", "minor"] as const).flatMap((mode) =>
   Array.from({ length: 12 }, (_, root) => createKey(root, mode)),
 );
 
-export function findBestKey(features: readonly KeyFeature[], profile: KeyProfile): Key {
-  return CANDIDATE_KEYS.map((key) => ({
+/** True when `chords` end with the major dominant of `minorKey` and then its tonic. */
+function endsWithCadence(chords: readonly Chord[], minorKey: Key): boolean {
+  const [penultimate, last] = chords
+    .filter((chord, index) => chord.root !== chords[index + 1]?.root)
+    .slice(-2);
+  return (
+    last?.root === minorKey.root &&
+    getTriadQuality(last.quality) === "min" &&
+    penultimate?.root === toPitchClass(minorKey.root + 7) &&
+    getTriadQuality(penultimate.quality) === "maj"
+  );
+}
+
+export function findBestKey(chords: readonly Chord[], profile: KeyProfile): Key {
+  const features = listKeyFeatures(chords);
+  const bestKey = CANDIDATE_KEYS.map((key) => ({
     key,
     score: scoreKeyFeatures(features, key.root, profile[key.mode]),
   })).reduce((best, candidate) => (candidate.score > best.score ? candidate : best)).key;
+  // A minor jazz tune spends most bars in its relative major, which a pop corpus cannot teach.
+  const relativeKey = getRelativeKey(bestKey);
+  return bestKey.mode === "major" && endsWithCadence(chords, relativeKey) ? relativeKey : bestKey;
 }

@@ -13,6 +13,7 @@ test.each([
   ["Dm7b5 G7 Cm7", "Cm"],
   ["Eb Cm Ab Bb", "Eb"],
   ["F#m", "F#m"],
+  ["Cm7 F7 Bbmaj7 Ebmaj7 Cm7 F7 Bbmaj7 Am7b5 D7 Gm6 Gm6", "Gm"],
 ])("%s is in %s", (symbols, keyName) => {
   expect(detectKey(toChords(symbols))).toEqual(toKey(keyName));
 });
