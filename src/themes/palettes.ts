@@ -122,9 +122,9 @@ const colourblind: Theme = {
   colors: { ...lightColors, switchTrack: "#0b5fae" },
   harmony: {
     tonic: { text: "#094f91", tint: "#bfdefa", solid: "#0b5fae", onSolid: "#ffffff" },
-    subdominant: { text: "#0b5fae", tint: "#e9f3fd", solid: "#9ccbf5", onSolid: "#1c1917" },
+    subdominant: { text: "#0b5fae", tint: "#e9f3fd", solid: "#2872b5", onSolid: "#ffffff" },
     dominant: { text: "#7d4300", tint: "#ffd9a3", solid: "#e8890c", onSolid: "#1c1917" },
-    chromatic: { text: "#8f5100", tint: "#fff3e2", solid: "#ffd9a3", onSolid: "#1c1917" },
+    chromatic: { text: "#8f5100", tint: "#fff3e2", solid: "#8f5100", onSolid: "#ffffff" },
   },
   degrees: {
     1: { fill: "#1c1917", onFill: "#ffffff" },

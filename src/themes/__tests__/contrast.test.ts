@@ -46,4 +46,12 @@ describe.each(Object.values(THEMES))("$name theme", (theme) => {
   test.each(listTextPairs(theme))("%s has a contrast of 4.5 or more", (_name, text, ground) => {
     expect(getContrast(text, ground)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
+
+  test.each(Object.entries(theme.harmony))(
+    "a sounding %s chord stands out from every silent one",
+    (_name, { solid }) => {
+      const contrasts = Object.values(theme.harmony).map(({ tint }) => getContrast(solid, tint));
+      expect(Math.min(...contrasts)).toBeGreaterThan(1.8);
+    },
+  );
 });

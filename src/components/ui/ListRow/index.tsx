@@ -46,7 +46,12 @@ export function ListRow({
     <>
       {RowIcon && <RowIcon color={titleColor} size={sizes.icon} />}
       <View style={styles.wrappingContent}>
-        <View style={[styles.titles, subtitle !== undefined && styles.titlesWithSubtitle]}>
+        <View
+          style={[
+            styles.titles,
+            (subtitle !== undefined || Boolean(trailing)) && styles.wrappingTitles,
+          ]}
+        >
           <AppText variant={isSelected ? "bodyStrong" : "body"} color={titleColor}>
             {title}
           </AppText>
@@ -101,7 +106,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   titles: { flexGrow: 1, flexShrink: 1, gap: 1, paddingVertical: spacing.xs },
-  titlesWithSubtitle: { flexBasis: "45%", paddingVertical: 6 },
+  wrappingTitles: { flexBasis: "40%", paddingVertical: 6 },
   value: { flexShrink: 1 },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });

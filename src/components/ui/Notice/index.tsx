@@ -1,7 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { createThemedStyles, radii, spacing, useTheme } from "@/themes";
 
@@ -9,6 +9,9 @@ import { AppText } from "../AppText";
 import { Button } from "../Button";
 import type { Icon } from "../icon";
 import { useAnnouncement } from "../useAnnouncement";
+
+/** With less room than this, the action moves below the message. */
+const MIN_MESSAGE_WIDTH = 170;
 
 type NoticeProps = {
   message: string;
@@ -21,13 +24,14 @@ type NoticeProps = {
 export function Notice({ message, tone = "info", icon, action }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isError = tone === "error";
   const NoticeIcon = icon ?? (isError ? CircleAlert : Info);
   const color = isError ? colors.danger : colors.text;
   useAnnouncement(isError ? message : null);
   return (
     <View style={[styles.notice, isError && styles.error]}>
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <NoticeIcon color={color} size={18} />
         <AppText
           variant="secondary"
@@ -58,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   error: { backgroundColor: colors.dangerTint },
   content: {
     flexGrow: 1,
-    flexBasis: 170,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
