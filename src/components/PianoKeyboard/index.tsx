@@ -16,12 +16,14 @@ import { useNoteLabels } from "../NoteMarker/useNoteLabels";
 import { createKeyboardGeometry, type KeyFrame } from "./geometry";
 
 const PIANO = getDefaultTuning("piano");
+/** Keeps the corners of a colour-blind shape inside a black key. */
+const BLACK_KEY_SHAPE_SCALE = 0.84;
 
 /** A scale on a keyboard that opens at the root's middle octave. Every key can be played. */
 export function PianoKeyboard(props: DiagramProps): ReactElement {
   const { notes, activeMidi, onPressNote, isCompact = false, expandedHeight } = props;
   const { t } = useTranslation("instruments");
-  const { isDark } = useTheme();
+  const { isDark, usesShapes } = useTheme();
   const styles = useStyles();
   const { speakNote } = useNoteNames();
   const { speakScaleNote, speakScaleNotes } = useNoteLabels();
@@ -59,7 +61,7 @@ export function PianoKeyboard(props: DiagramProps): ReactElement {
         {note && (
           <NoteMarker
             {...getMarkerProps(note, key === activeKey)}
-            size={markerSize}
+            size={isBlack && usesShapes ? markerSize * BLACK_KEY_SHAPE_SCALE : markerSize}
 
             isInverted={isBlack !== isDark}
           />
