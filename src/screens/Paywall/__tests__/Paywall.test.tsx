@@ -169,6 +169,15 @@ describe("when billing is unreachable", () => {
     expect(screen.getByRole("radio", { name: /^Monthly/ })).toBeOnTheScreen();
   });
 
+  it("finds an existing subscription on Retry", async () => {
+    const { services } = await openPaywall({ behaviour: "unreachable", subscription: "active" });
+    await services.billing.updateState({ behaviour: "succeed" });
+
+    await press("Retry");
+
+    expect(await findResumedAction()).toBeOnTheScreen();
+  });
+
   it("shows a failed purchase inline", async () => {
     const { services } = await openPaywall();
     await services.billing.updateState({ behaviour: "unreachable" });
