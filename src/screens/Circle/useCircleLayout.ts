@@ -16,12 +16,14 @@ const OTHER_CONTENT_HEIGHT = 329;
 const MIN_CIRCLE_SIZE = 340;
 const MIN_PIANO_HEIGHT = 48;
 const MAX_CIRCLE_SIZE = 640;
+/** From this system font scale, the wrapped explanation pushes the preview out of view. */
+const COMPACT_FONT_SCALE = 1.3;
 /** The key signatures leave the square's sides almost empty, so it reaches into the gutters. */
 const GUTTER_OVERLAP = spacing.md;
 
 /** Fits the whole screen into the window where that leaves the circle legible. */
 export function useCircleLayout(): CircleLayout {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const maxSize = Math.min(useContentWidth() + 2 * GUTTER_OVERLAP, MAX_CIRCLE_SIZE);
   const freeHeight = height - top - bottom - sizes.tabBar - OTHER_CONTENT_HEIGHT;
@@ -29,6 +31,6 @@ export function useCircleLayout(): CircleLayout {
   return {
     circleSize,
     pianoHeight: Math.max(MIN_PIANO_HEIGHT, circleSize / 8),
-    isCompact: circleSize > freeHeight + spacing.xl,
+    isCompact: circleSize > freeHeight + spacing.xl || fontScale >= COMPACT_FONT_SCALE,
   };
 }
