@@ -15,7 +15,7 @@ type SongHistory = { undoStack: Song[]; redoStack: Song[] };
 const EMPTY_HISTORY: SongHistory = { undoStack: [], redoStack: [] };
 
 export type SongsState = {
-  /** The live songs by id. While `loadStatus` is "loading" they arrive in batches. */
+  /** The live songs by id. While `loadStatus` is "loading", only the most recently edited ones. */
   songs: Record<string, Song>;
   loadStatus: "loading" | "loaded" | "failed";
   /** The number of stored songs that are damaged or were written by a newer app version. */

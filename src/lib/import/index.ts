@@ -9,5 +9,4 @@ export type {
   ChartNotice,
   ChartNoticeCode,
   ChartOptions,
-  ChartSection,
 } from "./types";

@@ -50,7 +50,7 @@ export class SongRepository {
     return () => this.listeners.delete(listener);
   }
 
-  /** Reads every song, emitting "loaded" for each batch. Runs once, or again after a failure. */
+  /** Reads every song, emitting "loaded" for the first batch and for the rest. Reruns after a failure. */
   load(): Promise<void> {
     this.loading ??= this.readBatches().catch((error: unknown) => {
       this.loading = null;
@@ -172,16 +172,24 @@ export class SongRepository {
     // After a failure, edits get provisional versions and `finalizeVersions` tries again.
     await this.editCounter.reserveCounts().catch(() => undefined);
     const songIds = await listStoredSongIds(storage);
-    for (let start = 0; start < songIds.length; start += LOAD_BATCH_SIZE) {
-      // Lets the UI render and handle input between two batches.
-      if (start > 0) await new Promise((resolve) => setTimeout(resolve, 0));
-      const batch = await readSongRecords(storage, songIds.slice(start, start + LOAD_BATCH_SIZE));
-      for (const songId of batch.unreadableSongIds) this.unreadableSongIds.add(songId);
-      this.addStoredRecords(batch.records);
+    const loadedSongIds: string[] = [];
+    try {
+      for (let start = 0; start < songIds.length; start += LOAD_BATCH_SIZE) {
+        // Lets the UI render and handle input between two batches.
+        if (start > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+        const batch = await readSongRecords(storage, songIds.slice(start, start + LOAD_BATCH_SIZE));
+        for (const songId of batch.unreadableSongIds) this.unreadableSongIds.add(songId);
+        loadedSongIds.push(...this.addStoredRecords(batch.records));
+        if (start === 0) this.announceLoad(loadedSongIds.splice(0));
+      }
+    } finally {
+      // Announcing every batch would sort and draw the growing list again each time.
+      if (songIds.length > LOAD_BATCH_SIZE) this.announceLoad(loadedSongIds);
     }
   }
 
-  private addStoredRecords(storedRecords: readonly SongRecord[]): void {
+  /** Returns the ids of the added records. */
+  private addStoredRecords(storedRecords: readonly SongRecord[]): string[] {
     const songIds: string[] = [];
     for (const record of storedRecords) {
       const songId = record.song.id;
@@ -193,6 +201,10 @@ export class SongRepository {
         songIds.push(songId);
       }
     }
+    return songIds;
+  }
+
+  private announceLoad(songIds: string[]): void {
     this.recentSongIds = this.selectRecentSongIds(songIds);
     this.emit({ type: "loaded", songIds });
   }
