@@ -54,6 +54,13 @@ struct StoredChange {
     version_json: String,
 }
 
+impl StoredChange {
+    /// An upper bound on the bytes that this change adds to a page.
+    fn count_bytes(&self) -> usize {
+        self.song_json.len() + self.version_json.len() + r#",{"song":,"version":}]}"#.len()
+    }
+}
+
 impl PullResponse {
     /// Splices the stored JSON in verbatim. It was validated when it was pushed, and serde's
     /// `RawValue` would spend a third of a full page's CPU time on scanning it again.
@@ -62,6 +69,8 @@ impl PullResponse {
             r#"{{"nextSince":{},"baseline":{},"hasMore":{},"epoch":"{}","changes":["#,
             self.next_since, self.baseline, self.has_more, self.epoch
         );
+        // One allocation: growing by doubling would copy the page again.
+        json.reserve(self.changes.iter().map(StoredChange::count_bytes).sum());
         for (index, change) in self.changes.iter().enumerate() {
             if index > 0 {
                 json.push(',');
