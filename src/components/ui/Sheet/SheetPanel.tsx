@@ -25,7 +25,7 @@ import {
 } from "./SheetChrome";
 import { useIsSheetCovered } from "./SheetHost";
 
-const MAX_FULL_HEIGHT = 820;
+const MAX_FULL_HEIGHT = 960;
 
 export type SheetProps = {
   /** The heading, and the dialog's accessibility label. */
