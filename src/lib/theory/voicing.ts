@@ -52,25 +52,26 @@ function getCandidates(chord: Chord, keepsRoot: boolean): Candidate[] {
   ));
 }
 
+function measureToNearest(note: number, notes: number[]): number {
+  let distance = Infinity;
+  for (let index = 0; index < notes.length; index++) {
+    distance = Math.min(distance, Math.abs(note - (notes[index] ?? 0)));
+  }
+  return distance;
+}
+
 /**
  * Total movement in semitones. Chords of one size pair their voices in order; otherwise each note
  * of the larger chord counts to the nearest note of the smaller.
+ * The result is exact only below `limit`.
  */
-function measureDistance(first: number[], second: number[]): number {
-  if (first.length < second.length) return measureDistance(second, first);
+function measureDistance(first: number[], second: number[], limit: number): number {
+  if (first.length < second.length) return measureDistance(second, first, limit);
+  const isPaired = first.length === second.length;
   let distance = 0;
-  if (first.length === second.length) {
-    for (let index = 0; index < first.length; index++) {
-      distance += Math.abs((first[index] ?? 0) - (second[index] ?? 0));
-    }
-    return distance;
-  }
-  for (const note of first) {
-    let nearestDistance = Infinity;
-    for (const otherNote of second) {
-      nearestDistance = Math.min(nearestDistance, Math.abs(note - otherNote));
-    }
-    distance += nearestDistance;
+  for (let index = 0; index < first.length && distance < limit; index++) {
+    const note = first[index] ?? 0;
+    distance += isPaired ? Math.abs(note - (second[index] ?? 0)) : measureToNearest(note, second);
   }
   return distance;
 }
@@ -80,7 +81,7 @@ function findNearestCandidate(candidates: Candidate[], notes: number[]): Candida
   let nearestCandidate: Candidate | undefined;
   let nearestDistance = Infinity;
   for (const candidate of candidates) {
-    const distance = measureDistance(candidate.notes, notes);
+    const distance = measureDistance(candidate.notes, notes, nearestDistance);
     if (distance < nearestDistance) {
       nearestCandidate = candidate;
       nearestDistance = distance;
