@@ -10,7 +10,6 @@ import { Button, Chip, ChipRow, IconButton, SectionLabel, Sheet } from "@/compon
 import { useNotation } from "@/hooks/useNotation";
 import { getSongKey } from "@/lib/song";
 import { type Chord, spellChordBass, spellChordRoot, toWrittenChord } from "@/lib/theory";
-import { spacing } from "@/themes";
 
 import type { BarSheetProps } from "../BarMenuSheet";
 import type { OpenEditorSheet } from "../editorSheet";
@@ -120,6 +119,6 @@ export function ChordSheet(props: BarSheetProps & { onOpenSheet: OpenEditorSheet
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  footer: { flexDirection: "row", alignItems: "center" },
   footerChips: { flex: 1 },
 });
