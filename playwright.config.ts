@@ -7,6 +7,7 @@ const APP_PORT = 8081;
 export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.ts",
+  globalSetup: require.resolve("./e2e/support/buildBundle"),
   fullyParallel: true,
   workers: "50%",
   forbidOnly: Boolean(process.env.CI),
