@@ -1,7 +1,8 @@
 import * as z from "zod/mini";
 
-import { CHORD_QUALITIES, TRANSPOSITIONS } from "@/lib/theory";
+import { TRANSPOSITIONS } from "@/lib/theory";
 
+import { type ChordSlot, isChordSlot } from "./chordSlot";
 import { SONG_LIMITS } from "./limits";
 import { hasValidStartPulses, TIME_SIGNATURES, type TimeSignature } from "./meter";
 import { countCodePoints } from "./text";
@@ -28,18 +29,6 @@ const indexSchema = z.int().check(z.gte(0));
 const pitchClassSchema = createIntegerSchema(0, 11);
 const timestampSchema = z.iso.datetime({ offset: true });
 
-const chordSlotSchema = z.object({
-  id: idSchema,
-  sectionId: idSchema,
-  barIndex: indexSchema,
-  startPulse: indexSchema,
-  root: pitchClassSchema,
-  quality: z.enum(CHORD_QUALITIES),
-  bass: z.nullable(pitchClassSchema),
-  degreeLabel: z.string(),
-  inversion: indexSchema,
-});
-
 const sectionSchema = z.object({
   id: idSchema,
   songId: idSchema,
@@ -47,10 +36,9 @@ const sectionSchema = z.object({
   order: indexSchema,
   barCount: createIntegerSchema(SONG_LIMITS.minBars, SONG_LIMITS.maxBars),
   lyrics: createTextSchema(0, SONG_LIMITS.maxLyricsLength),
-  chordSlots: z.array(chordSlotSchema),
+  chordSlots: z.custom<ChordSlot[]>((value) => Array.isArray(value) && value.every(isChordSlot)),
 });
 
-export type ChordSlot = z.infer<typeof chordSlotSchema>;
 export type Section = z.infer<typeof sectionSchema>;
 
 function hasValidBars({ barCount, chordSlots }: Section, timeSignature: TimeSignature): boolean {

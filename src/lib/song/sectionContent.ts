@@ -1,8 +1,9 @@
 import { formatNumeral, isSameChord, voiceChord, type Voicing } from "@/lib/theory";
 
+import type { ChordSlot } from "./chordSlot";
 import { assertWithinLimits, SongLimitError } from "./limits";
 import { type Bar, getMaxChordsPerBar, hasValidStartPulses, type TimeSignature } from "./meter";
-import type { ChordSlot, Section, Song } from "./schema";
+import type { Section, Song } from "./schema";
 import { getSectionBars, getSongKey } from "./selectors";
 import { normalizeLyrics, normalizeSectionName } from "./text";
 
