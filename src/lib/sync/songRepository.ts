@@ -175,8 +175,8 @@ export class SongRepository {
     const loadedSongIds: string[] = [];
     try {
       for (let start = 0; start < songIds.length; start += LOAD_BATCH_SIZE) {
-        // Lets the UI render and handle input between two batches.
-        if (start > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+        // Lets the first screen render. Between later batches, the native read yields to the UI.
+        if (start === LOAD_BATCH_SIZE) await new Promise((resolve) => setTimeout(resolve, 0));
         const batch = await readSongRecords(storage, songIds.slice(start, start + LOAD_BATCH_SIZE));
         for (const songId of batch.unreadableSongIds) this.unreadableSongIds.add(songId);
         loadedSongIds.push(...this.addStoredRecords(batch.records));
