@@ -1,6 +1,7 @@
 export { getStepSeconds, renderClip, renderSequence } from "./clips";
 export { EPSILON_SECONDS, getCueAt, mapTrackSeconds, type Cue } from "./cues";
 export { findSoundingEvent, findUpcomingEvent } from "./eventLookup";
+export { planLeadIn } from "./leadIn";
 export { decodeSampleBank, type SampleBank } from "./sampleBank";
 export { createSongRenderer, type SongRenderer } from "./songRenderer";
 export {
@@ -9,7 +10,6 @@ export {
   getPracticePulseSeconds,
   isSamePlan,
   listLoopSections,
-  planCountIn,
   planLoop,
   type PlanOptions,
   type TrackPlan,

@@ -1,7 +1,6 @@
-import { getNoteFrames, PIANO_NOTE_SECONDS, type SampleBank } from "./sampleBank";
+import { PIANO_NOTE_SECONDS } from "./sampleBank";
 import { toFrameCount } from "./wav";
 
-const RELEASE_FRAME_COUNT = toFrameCount(0.015);
 const SILENCE = toFramePairs(new Int16Array(toFrameCount(PIANO_NOTE_SECONDS)));
 
 /** Fades the last `fadeFrameCount` frames to zero, in place. */
@@ -32,13 +31,14 @@ function toFramePairs(frames: Int16Array): Int32Array {
 }
 
 /**
- * Sums up to five voices. This loop is nearly all of a song's rendering time and Hermes interprets
- * it, so it makes one pass and adds two frames at a time as one 32-bit integer. The samples'
- * headroom rules out overflow; the carry between a pair's frames is at most 4, or -78 dBFS.
+ * Sums up to five voices of `frameCount` frames. This loop is nearly all of a song's rendering time
+ * and Hermes interprets it, so it makes one pass and adds two frames at a time as one 32-bit
+ * integer: `frameCount` and each voice's offset in its buffer must be even. The samples' headroom
+ * rules out overflow; the carry between a pair's frames is at most 4, or -78 dBFS.
  */
-function sumVoices(target: Int16Array, voices: Int16Array[]): void {
-  const sums = toFramePairs(target);
-  const pairCount = sums.length;
+export function sumVoices(voices: readonly Int16Array[], frameCount: number): Int16Array {
+  const pairCount = frameCount / 2;
+  const sums = new Int32Array(pairCount);
   const [first = SILENCE, second = SILENCE, third = SILENCE, fourth = SILENCE, fifth = SILENCE] =
     voices.map(toFramePairs);
   for (let index = 0; index < pairCount; index++) {
@@ -49,17 +49,5 @@ function sumVoices(target: Int16Array, voices: Int16Array[]): void {
       (fourth[index] ?? 0) +
       (fifth[index] ?? 0);
   }
-}
-
-/** One to five MIDI notes struck together and released after at most `maxFrameCount` frames. */
-export function mixNotes(
-  bank: SampleBank,
-  notes: readonly number[],
-  maxFrameCount: number,
-): Int16Array {
-  const voices = notes.map((note) => getNoteFrames(bank, note, maxFrameCount));
-  const frames = new Int16Array(Math.max(...voices.map((voice) => voice.length)));
-  sumVoices(frames, voices);
-  fadeOut(frames, RELEASE_FRAME_COUNT);
-  return frames;
+  return new Int16Array(sums.buffer);
 }

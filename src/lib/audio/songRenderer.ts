@@ -2,15 +2,23 @@ import { getAccentPulses, getPulseCount, getPulsesPerQuarter } from "@/lib/song"
 
 import { createFrameCache } from "./frameCache";
 import { addClick } from "./metronome";
-import { addFrames, mixNotes } from "./mixing";
+import { addFrames, fadeOut, sumVoices } from "./mixing";
 import { PATTERNS, type PatternContext } from "./patterns";
-import { PIANO_NOTE_SECONDS, type SampleBank } from "./sampleBank";
+import { getNoteFrames, PIANO_NOTE_SECONDS, type SampleBank } from "./sampleBank";
+import {
+  getSegmentKey,
+  getVoiceKey,
+  type Segment,
+  splitIntoSegments,
+  type Voice,
+} from "./segments";
 import { getBarKey, getBarSeconds, type TrackBar, type TrackPlan } from "./trackPlan";
-import { encodeWavHeader, SAMPLE_RATE, toFrameCount, toPcmBytes } from "./wav";
+import { encodeWavHeader, toFrameCount, toPcmBytes } from "./wav";
 
 const MAX_CACHE_BYTE_COUNT = 16 * 1024 * 1024;
 /** The count-in has no chords to leave room for. */
 const COUNT_IN_GAIN = 3;
+const RELEASE_FRAME_COUNT = toFrameCount(0.015);
 
 export type SongRenderer = {
   /** The WAV header, then one chunk a bar. The caller can yield to the UI between chunks. */
@@ -36,22 +44,35 @@ function addClicks(frames: Int16Array, plan: TrackPlan, gain: number): void {
 
 export function createSongRenderer(pianoBank: SampleBank): SongRenderer {
   const cache = createFrameCache(MAX_CACHE_BYTE_COUNT);
+  // Separate, so that a long song's bars do not evict the few voices that all of them use.
+  const voiceCache = createFrameCache(MAX_CACHE_BYTE_COUNT);
 
-  function addChords(frames: Int16Array, bar: TrackBar, plan: TrackPlan): void {
+  function renderVoice(voice: Voice): Int16Array {
+    return voiceCache.getOrRender(getVoiceKey(voice), () => {
+      const sample = getNoteFrames(pianoBank, voice.note, voice.frameCount);
+      const frames = new Int16Array(voice.frameCount);
+      // A native copy is far faster than an interpreted loop.
+      if (voice.gain === 1) frames.set(sample);
+      else addFrames(frames, sample, 0, voice.gain);
+      fadeOut(frames, RELEASE_FRAME_COUNT);
+      return frames;
+    });
+  }
+
+  function renderSegment(segment: Segment): Int16Array {
+    return cache.getOrRender(`segment ${getSegmentKey(segment)}`, () => {
+      const voiceFrames = segment.voices.map((voice) =>
+        renderVoice(voice).subarray(segment.startFrame - voice.startFrame),
+      );
+      return sumVoices(voiceFrames, segment.frameCount);
+    });
+  }
+
+  function writeChords(frames: Int16Array, bar: TrackBar, plan: TrackPlan): void {
     const context = getPatternContext(plan);
     const strikes = bar.events.flatMap((event) => PATTERNS[plan.pattern](event, context));
-    let silenceStartFrame = 0;
-    for (const { notes, startPulse, pulseCount, gain } of strikes) {
-      // Both are rounded down, so that a strike never runs into the next one.
-      const startFrame = Math.floor(startPulse * plan.pulseSeconds * SAMPLE_RATE);
-      const frameCount = Math.floor(pulseCount * plan.pulseSeconds * SAMPLE_RATE);
-      const strikeFrames = cache.getOrRender(`strike ${notes.join()} ${frameCount}`, () =>
-        mixNotes(pianoBank, notes, frameCount),
-      );
-      // A native copy is far faster than an interpreted sum.
-      if (gain === 1 && startFrame >= silenceStartFrame) frames.set(strikeFrames, startFrame);
-      else addFrames(frames, strikeFrames, startFrame, gain);
-      silenceStartFrame = Math.max(silenceStartFrame, startFrame + strikeFrames.length);
+    for (const segment of splitIntoSegments(strikes, plan.pulseSeconds)) {
+      frames.set(renderSegment(segment), segment.startFrame);
     }
   }
 
@@ -63,7 +84,7 @@ export function createSongRenderer(pianoBank: SampleBank): SongRenderer {
     const key = `bar ${timeSignature} ${pattern} ${pulseSeconds} ${hasMetronome} ${content}`;
     return cache.getOrRender(key, () => {
       const frames = new Int16Array(toFrameCount(getBarSeconds(plan)) + 1);
-      addChords(frames, bar, plan);
+      writeChords(frames, bar, plan);
       if (isCountIn) addClicks(frames, plan, COUNT_IN_GAIN);
       else if (hasMetronome) addClicks(frames, plan, 1);
       return frames;
@@ -86,7 +107,7 @@ export function createSongRenderer(pianoBank: SampleBank): SongRenderer {
       const distinctBars = new Map(plan.bars.map((bar) => [getBarKey(bar), bar]));
       let byteCount = 0;
       for (const bar of distinctBars.values()) {
-        // The other half holds the strikes that the bars are mixed from.
+        // The other half holds the segments that the bars are mixed from.
         if (byteCount >= MAX_CACHE_BYTE_COUNT / 2) return;
         byteCount += renderBar(bar, plan).byteLength;
         yield;

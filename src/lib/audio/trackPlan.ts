@@ -9,8 +9,6 @@ import {
 
 /** A short song is repeated to this length, so that the player wraps rarely. */
 const MIN_LOOP_SECONDS = 30;
-/** Changing from the count-in track to the loop leaves a short gap, so it is put off this long. */
-const MIN_COUNT_IN_TRACK_SECONDS = 120;
 
 export type PlanOptions = {
   hasMetronome: boolean;
@@ -61,7 +59,7 @@ function listLoopBars(song: Song, loopSectionId: string | null): TrackBar[] {
   return [...barsBySectionId.values()].flat();
 }
 
-function repeatBars(bars: TrackBar[], minBarCount: number): TrackBar[] {
+export function repeatBars(bars: TrackBar[], minBarCount: number): TrackBar[] {
   const passCount = Math.max(0, Math.ceil(minBarCount / bars.length));
   return Array.from({ length: passCount }, () => bars).flat();
 }
@@ -78,18 +76,6 @@ export function planLoop(song: Song, options: PlanOptions): TrackPlan {
     hasMetronome: options.hasMetronome,
     isLooping: true,
   };
-}
-
-/**
- * One bar of clicks, then `loop` from `startBarIndex`. The track plays once and ends where `loop`
- * begins, so the count-in is exactly in time and is never repeated.
- */
-export function planCountIn(loop: TrackPlan, startBarIndex: number): TrackPlan {
-  const firstPass = loop.bars.slice(startBarIndex);
-  const missingBarCount = MIN_COUNT_IN_TRACK_SECONDS / getBarSeconds(loop) - firstPass.length;
-  const countInBar: TrackBar = { position: null, events: [] };
-  const bars = [countInBar, ...firstPass, ...repeatBars(loop.bars, missingBarCount)];
-  return { ...loop, bars, isLooping: false };
 }
 
 /** The index of the first bar of `plan` at `position`, or -1. */

@@ -4,7 +4,7 @@ import {
   getCueAt,
   isSamePlan,
   mapTrackSeconds,
-  planCountIn,
+  planLeadIn,
   type Cue,
   type TrackPlan,
 } from "@/lib/audio";
@@ -37,7 +37,11 @@ export function createSongSession(options: SongSessionOptions): SongSession {
   let soundingPlan: TrackPlan | null = null;
   let cue: Cue | null = null;
 
-  function createRequest(plan: TrackPlan, getStartSeconds: () => number): TrackRequest {
+  function createRequest(
+    plan: TrackPlan,
+    getStartSeconds: () => number,
+    nextRequest?: TrackRequest,
+  ): TrackRequest {
     let cueStartSeconds = -Infinity;
     return {
       renderWavChunks: async () => (await sampleLoader.loadSongRenderer()).renderTrack(plan),
@@ -45,9 +49,7 @@ export function createSongSession(options: SongSessionOptions): SongSession {
       getStartSeconds,
       onStart() {
         soundingPlan = plan;
-        if (!plan.isLooping && requestedLoop) {
-          trackPlayer.enqueue(createRequest(requestedLoop, () => 0));
-        }
+        if (nextRequest) trackPlayer.enqueue(nextRequest);
       },
       onPosition(seconds) {
         cue = getCueAt(plan, seconds);
@@ -62,9 +64,12 @@ export function createSongSession(options: SongSessionOptions): SongSession {
 
   function createFirstRequest(loop: TrackPlan): TrackRequest {
     const startBarIndex = startPosition ? Math.max(0, findBarIndex(loop, startPosition)) : 0;
-    return hasCountIn
-      ? createRequest(planCountIn(loop, startBarIndex), () => 0)
-      : createRequest(loop, () => startBarIndex * getBarSeconds(loop));
+    const createLoopRequest = (barIndex: number): TrackRequest =>
+      createRequest(loop, () => barIndex * getBarSeconds(loop));
+    const leadIn = planLeadIn(loop, startBarIndex, hasCountIn);
+    return leadIn
+      ? createRequest(leadIn.plan, () => 0, createLoopRequest(leadIn.nextBarIndex))
+      : createLoopRequest(startBarIndex);
   }
 
   return {

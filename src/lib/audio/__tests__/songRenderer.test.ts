@@ -4,9 +4,10 @@ import { createSong } from "@test/songs/createSong";
 
 import { PLAYBACK_PATTERNS, TIME_SIGNATURES, type Song } from "@/lib/song";
 
+import { planLeadIn } from "../leadIn";
 import { decodeSampleBank, NOTE_PEAK } from "../sampleBank";
 import { createSongRenderer } from "../songRenderer";
-import { planCountIn, planLoop, type PlanOptions, type TrackPlan } from "../trackPlan";
+import { planLoop, type PlanOptions, type TrackPlan } from "../trackPlan";
 import { decodeWav } from "../wav";
 
 const pianoBank = decodeSampleBank("piano", readSampleBankFile("piano"));
@@ -71,8 +72,19 @@ it("keeps sounding through the slowest bar", () => {
   expect(Math.min(...peaks)).toBeGreaterThan(200);
 });
 
+it.each(PLAYBACK_PATTERNS)("cuts no note off without a fade when %s", (playbackPattern) => {
+  const bank = { ...pianoBank, frames: new Int16Array(pianoBank.frames.length).fill(1000) };
+  const plan = planSong(createSong("C", { tempo: 97, playbackPattern }));
+  const frames = decodeWav(
+    renderWav({ ...plan, bars: plan.bars.slice(0, 1) }, createSongRenderer(bank)),
+  );
+  // Only a strike raises a constant sample's sum, and only a 15 ms fade lowers it.
+  const drops = Array.from(frames.subarray(1), (frame, index) => frames[index]! - frame);
+  expect(drops.filter((drop) => drop > 20)).toEqual([]);
+});
+
 it("clicks during the count-in even when the metronome is off", () => {
-  const wav = renderWav(planCountIn(planSong(createSong("C", { tempo: 120 })), 0));
+  const wav = renderWav(planLeadIn(planSong(createSong("C", { tempo: 120 })), 0, true)!.plan);
   const isAudible = (seconds: number) => getPeak(sliceWav(wav, seconds, 0.2)) > 0;
   expect([0, 0.5, 1, 1.5].map(isAudible)).toEqual([true, true, true, true]);
   expect([0.25, 0.75, 1.25, 1.75].map(isAudible)).toEqual([false, false, false, false]);

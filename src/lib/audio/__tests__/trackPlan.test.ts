@@ -1,9 +1,11 @@
 import { createSong } from "@test/songs/createSong";
+import { createVariedSong } from "@test/songs/variedSong";
 
 import { setTempo, setTitle } from "@/lib/song";
 
 import { getCueAt, mapTrackSeconds } from "../cues";
-import { getBarSeconds, isSamePlan, planCountIn, planLoop, type TrackPlan } from "../trackPlan";
+import { planLeadIn } from "../leadIn";
+import { getBarSeconds, isSamePlan, planLoop, type TrackPlan } from "../trackPlan";
 
 const OPTIONS = { hasMetronome: true, speedPercent: 100, loopSectionId: null };
 const song = createSong({ Verse: "C | F G | ", Chorus: "Am | Em" }, { tempo: 120 });
@@ -31,8 +33,9 @@ describe("planLoop", () => {
   });
 });
 
-describe("planCountIn", () => {
-  const barNames = listBarNames(planCountIn(loop, 3));
+describe("planLeadIn with a count-in", () => {
+  const { plan, nextBarIndex } = planLeadIn(loop, 3, true)!;
+  const barNames = listBarNames(plan);
 
   it("leads into the start bar", () => {
     expect(barNames.slice(0, 4)).toEqual(["count-in", "C1", "C2", "V1"]);
@@ -43,7 +46,27 @@ describe("planCountIn", () => {
   });
 
   it("ends where the loop begins", () => {
-    expect(barNames.at(-1)).toBe("C2");
+    expect([barNames.at(-1), nextBarIndex]).toEqual(["C2", 0]);
+  });
+});
+
+describe("planLeadIn without a count-in", () => {
+  const variedLoop = planLoop(createVariedSong(96, 40), OPTIONS);
+
+  it("is not needed for a long song that repeats its bars", () => {
+    const repetitiveLoop = planLoop(createSong("C | F | G | Am", { tempo: 40 }), OPTIONS);
+    const bars = Array.from({ length: 40 }, () => repetitiveLoop.bars).flat();
+    expect(planLeadIn({ ...repetitiveLoop, bars }, 0, false)).toBeNull();
+  });
+
+  it("covers five minutes of a song with more distinct bars than that", () => {
+    const { plan, nextBarIndex } = planLeadIn(variedLoop, 10, false)!;
+    expect([plan.bars, nextBarIndex]).toEqual([variedLoop.bars.slice(10, 60), 60]);
+  });
+
+  it("runs on past the song's end when it starts in the last bar", () => {
+    const { plan, nextBarIndex } = planLeadIn(variedLoop, 95, false)!;
+    expect([plan.bars[1], nextBarIndex]).toEqual([variedLoop.bars[0], 49]);
   });
 });
 
@@ -79,7 +102,10 @@ describe("getCueAt", () => {
   });
 
   it("numbers the pulses of the count-in", () => {
-    expect(getCueAt(planCountIn(loop, 0), 1.1)).toMatchObject({ position: null, countInNumber: 3 });
+    expect(getCueAt(planLeadIn(loop, 0, true)!.plan, 1.1)).toMatchObject({
+      position: null,
+      countInNumber: 3,
+    });
   });
 
   it("moves to the next cue at each cue's end, at a tempo with inexact times", () => {

@@ -1,6 +1,7 @@
 import { createPlaybackFixture, flushPromises } from "@test/audio/playbackFixture";
 import { detectBassPitchClass, getPeak, sliceWav } from "@test/audio/signal";
 import { createSong, toChord } from "@test/songs/createSong";
+import { createVariedSong } from "@test/songs/variedSong";
 
 import { removeSection, setChord, setTempo, setTitle, type BarPosition } from "@/lib/song";
 import type { PracticeOptions } from "@/stores/playback/state";
@@ -182,6 +183,17 @@ describe("the count-in", () => {
     await flushPromises();
     expect(getState().position).toMatchObject({ sectionId: verseId, barIndex: 1 });
   });
+});
+
+it("continues a very long song in its loop at the bar after the lead-in", async () => {
+  const longSong = createVariedSong(64, 40);
+  const { getState, audio } = createPlaybackFixture();
+  getState().playSong(longSong);
+  await flushPromises();
+  audio.getPlayingTrack().reportEnd("finished");
+  await flushPromises();
+  // The lead-in holds 50 bars of six seconds: three sections and two bars.
+  expect(getState().position).toMatchObject({ sectionId: longSong.sections[3]?.id, barIndex: 2 });
 });
 
 describe("playback stops for good", () => {
