@@ -6,7 +6,7 @@ import { getSongKey, type Song } from "@/lib/song";
 
 import { choose, openSong, openTab, press } from "../support/app";
 import { addChord, getChordButton, waitForCircleAtRest } from "../support/circle";
-import { exposeReactProps } from "../support/reactProps";
+import { showMissingSong } from "../support/missingSong";
 import type { Scene } from "../support/scene";
 
 const SONG_ID = "00000000-0000-4000-8000-000000000001";
@@ -69,18 +69,6 @@ function createConnectionsScene(
   };
 }
 
-/** Only a sync deletes a song while Connections is open, so this gives the route an unknown id. */
-async function showMissingSong(page: Page): Promise<void> {
-  await exposeReactProps(page);
-  await page.getByRole("heading", { name: "Connections" }).evaluate((heading) => {
-    const { navigation } = window.findReactProps(heading, "navigation") as {
-      navigation: { setParams(params: { songId: string }): void };
-    };
-    navigation.setParams({ songId: "deleted" });
-  });
-  await page.getByRole("heading", { name: "This song is gone" }).waitFor();
-}
-
 export const scenes: Scene[] = [
   createCircleScene("circle", withOpenSong(popSong)),
   createCircleScene("circle-no-song", {}),
@@ -134,5 +122,7 @@ export const scenes: Scene[] = [
     await page.getByRole("radio", { name: /^2: /, checked: true }).waitFor();
   }),
   createConnectionsScene("connections-empty", popSong, (page) => choose(page, "Bridge")),
-  createConnectionsScene("connections-deleted", popSong, showMissingSong),
+  createConnectionsScene("connections-deleted", popSong, (page) =>
+    showMissingSong(page.getByRole("heading", { name: "Connections" })),
+  ),
 ];

@@ -123,5 +123,19 @@ export const scenes: Scene[] = [
       await press(page, /^Typeface/);
     },
   },
+  {
+    name: "about-privacy",
+    async open(page) {
+      await openSetting(page, /^About/);
+      // Without a browser to open the server's page in, the app shows its own text.
+      await page.evaluate(() => {
+        window.open = () => {
+          throw new Error("No browser");
+        };
+      });
+      await page.getByRole("link", { name: /^Privacy/ }).click();
+      await page.getByRole("dialog").waitFor();
+    },
+  },
   { name: "dev-panel", open: (page) => page.keyboard.press("Control+.") },
 ];

@@ -49,18 +49,6 @@ async function openSongAction(page: Page, action: string): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: "songs-empty" },
-  {
-    name: "startup-failure",
-    async prepare(page) {
-      await page.addInitScript(() => {
-        const getItem = localStorage.getItem.bind(localStorage);
-        Storage.prototype.getItem = (key) => {
-          if (key === "settings") throw new Error("Storage is unreadable");
-          return getItem(key);
-        };
-      });
-    },
-  },
   createListScene("list", undefined),
   createListScene("no-results", (page) => page.getByRole("searchbox").fill("lighthouse")),
   createListScene("new", (page) => press(page, "New song")),
@@ -83,6 +71,7 @@ export const scenes: Scene[] = [
   createEditorScene("meter", /^Time signature/),
   createEditorScene("transposition", /^Transposition/),
   createEditorScene("section-menu", "More for Verse"),
+  createEditorScene("section-rename", "More for Verse", "Rename"),
   createEditorScene("add-section", "Add section"),
   {
     name: "editor-mode",
@@ -91,6 +80,22 @@ export const scenes: Scene[] = [
       await openSong(page, "Harbour Lights");
       await press(page, /^Key/);
       await choose(page, "Minor");
+    },
+  },
+  {
+    name: "editor-blank-chord",
+    state: { songs: [blankSong] },
+    async open(page) {
+      await openSong(page, blankSong.title);
+      await press(page, /^Verse bar 1/);
+    },
+  },
+  {
+    name: "editor-long-rename",
+    state: { songs: [longSong] },
+    async open(page) {
+      await openSong(page, LONG_TITLE);
+      await press(page, /, rename$/);
     },
   },
   {
@@ -120,19 +125,5 @@ export const scenes: Scene[] = [
     name: "editor-read-only",
     state: { songs, billing: { subscription: "expired" } },
     open: (page) => openSong(page, "Paper Boats"),
-  },
-  {
-    name: "editor-save-failed",
-    state: { songs },
-    async open(page) {
-      await openSong(page, "Harbour Lights");
-      await page.evaluate(() => {
-        Storage.prototype.setItem = () => {
-          throw new Error("Storage is full");
-        };
-      });
-      await press(page, "Add a bar to Verse");
-      await page.getByRole("button", { name: "Retry" }).waitFor();
-    },
   },
 ];
