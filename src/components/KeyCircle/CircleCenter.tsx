@@ -43,7 +43,7 @@ export function CircleCenter({
       <AppText
         variant="title"
         allowFontScaling={false}
-        style={getScaledFont(isNarrow ? 16 : 19, scale)}
+        style={getScaledFont(isNarrow ? 14.5 : 19, scale)}
       >
         {title}
       </AppText>

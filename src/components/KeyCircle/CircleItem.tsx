@@ -7,7 +7,7 @@ import { sizes } from "@/themes";
 
 import { STEP_DEGREES, toPoint, VIEW_BOX_SIZE } from "./geometry";
 
-type UprightStyle = ComponentProps<typeof Animated.View>["style"];
+export type UprightStyle = ComponentProps<typeof Animated.View>["style"];
 
 type CircleItemProps = {
   index: number;

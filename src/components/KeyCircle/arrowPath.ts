@@ -15,10 +15,11 @@ const END_OFFSET_DEGREES = 10.5;
 const END_DEPTH = 10;
 /** Separates the two opposite arrows between neighbours on one ring. */
 const DIRECTION_OFFSET = 6;
-/** Routed arrows run along these radii, between the minor ring and the centre label. */
-const OUTER_TRACK_RADIUS = 69;
-const TRACK_SPACING = 6;
-const TRACK_COUNT = 3;
+/** The offsets from a seam of the tracks that keep far arrows apart. */
+const TRACK_OFFSETS = [0, -3.5, 3.5];
+/** A far arrow joins its track this far from its wedge's axis. */
+const JOIN_DEGREES = 17;
+const MAX_TRACK_SEGMENT_DEGREES = 7.5;
 
 /** The radius within `ring` that is nearest to `radius`. */
 function clampToRing(radius: number, ring: CircleRing): number {
@@ -32,8 +33,7 @@ function findStraightRadius(from: CircleRing, to: CircleRing, stepCount: number)
   if (from !== to) {
     return distance <= 1 ? Math.min(RINGS[from].outerRadius, RINGS[to].outerRadius) : null;
   }
-  if (distance === 1) return getMiddleRadius(from) + stepCount * DIRECTION_OFFSET;
-  return distance === 2 && from === "major" ? RINGS.major.innerRadius : null;
+  return distance === 1 ? getMiddleRadius(from) + stepCount * DIRECTION_OFFSET : null;
 }
 
 /** The two ends of a straight arrow, or null when it would cross a label. */
@@ -54,26 +54,31 @@ function findStraightRoute({ from, to }: PositionPair): Point[] | null {
 
 /** From inside a wedge to the track, on its clockwise (`side` 1) or anticlockwise (-1) edge. */
 function listExitPoints({ ring, index }: CirclePosition, side: number, radius: number): Point[] {
-  const axisDegrees = index * STEP_DEGREES;
-  const edgeDegrees = axisDegrees + side * HALF_STEP_DEGREES;
-  const end = toPoint(clampToRing(radius, ring), axisDegrees + side * END_OFFSET_DEGREES);
-  switch (ring) {
-    case "major":
-      return [end, toPoint(RINGS.major.innerRadius - 4, edgeDegrees), toPoint(radius, edgeDegrees)];
-    case "minor":
-      return [end, toPoint(radius, edgeDegrees)];
-    case "diminished":
-      return [end];
-  }
+  const toSidePoint = (pointRadius: number, degrees: number): Point =>
+    toPoint(pointRadius, index * STEP_DEGREES + side * degrees);
+  const end = toSidePoint(clampToRing(radius, ring), END_OFFSET_DEGREES);
+  const crossesMinorRing = ring === "major" && radius < getMiddleRadius("minor");
+  return crossesMinorRing
+    ? [
+        end,
+        toSidePoint(RINGS.major.innerRadius - 4, HALF_STEP_DEGREES),
+        toSidePoint(radius, HALF_STEP_DEGREES),
+      ]
+    : [end, toSidePoint(radius, JOIN_DEGREES)];
 }
 
-/** Follows the gaps between the wedges, and passes around the centre at `radius`. */
-function buildTrackRoute({ from, to }: PositionPair, radius: number): Point[] {
+/** An arc along the seam between two rings, where it crosses no label. */
+function buildTrackRoute({ from, to }: PositionPair, trackOffset: number): Point[] {
+  const hasDiminishedEnd = from.ring === "diminished" || to.ring === "diminished";
+  const radius = RINGS[hasDiminishedEnd ? "diminished" : "minor"].outerRadius + trackOffset;
   const stepCount = countCircleSteps(from.index, to.index);
   const side = Math.sign(stepCount);
-  const trackPoints = Array.from({ length: 2 * Math.abs(stepCount) - 3 }, (_, index) =>
-    toPoint(radius, from.index * STEP_DEGREES + side * (index + 2) * HALF_STEP_DEGREES),
-  );
+  const arcDegrees = Math.abs(stepCount) * STEP_DEGREES - 2 * JOIN_DEGREES;
+  const segmentCount = Math.ceil(arcDegrees / MAX_TRACK_SEGMENT_DEGREES);
+  const trackPoints = Array.from({ length: segmentCount - 1 }, (_, index) => {
+    const degrees = JOIN_DEGREES + ((index + 1) * arcDegrees) / segmentCount;
+    return toPoint(radius, from.index * STEP_DEGREES + side * degrees);
+  });
   return [
     ...listExitPoints(from, side, radius),
     ...trackPoints,
@@ -120,15 +125,15 @@ function formatArrow(route: readonly Point[]): ArrowPaths {
 }
 
 /**
- * Adds SVG paths to arrows between two different wedges: straight between near ones, and around the
- * centre between far ones, each on the next track so that they stay apart.
+ * Adds SVG paths to arrows between two different wedges: straight between near ones, and along a
+ * seam between far ones, each on the next track so that they stay apart.
  */
 export function routeArrows<Arrow extends PositionPair>(
   arrows: readonly Arrow[],
 ): (Arrow & ArrowPaths)[] {
   const farArrows = arrows.filter((arrow) => !findStraightRoute(arrow));
   return arrows.map((arrow) => {
-    const radius = OUTER_TRACK_RADIUS - (farArrows.indexOf(arrow) % TRACK_COUNT) * TRACK_SPACING;
-    return { ...arrow, ...formatArrow(findStraightRoute(arrow) ?? buildTrackRoute(arrow, radius)) };
+    const offset = TRACK_OFFSETS[farArrows.indexOf(arrow) % TRACK_OFFSETS.length] ?? 0;
+    return { ...arrow, ...formatArrow(findStraightRoute(arrow) ?? buildTrackRoute(arrow, offset)) };
   });
 }

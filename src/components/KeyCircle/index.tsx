@@ -4,12 +4,11 @@ import { AccessibilityInfo, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { AppText, type TouchableProps } from "@/components/ui";
+import type { TouchableProps } from "@/components/ui";
 import { useNotation } from "@/hooks/useNotation";
 import {
   type Chord,
   type ChordPair,
-  formatAccidental,
   getDiatonicChords,
   getKeyPosition,
   isSamePosition,
@@ -19,14 +18,14 @@ import {
   toConcertKey,
   type Transposition,
 } from "@/lib/theory";
-import { useTheme } from "@/themes";
 
 import { CircleCenter } from "./CircleCenter";
 import { CircleDrawing } from "./CircleDrawing";
 import { CircleItem } from "./CircleItem";
-import { getMiddleRadius, RINGS, SIGNATURE_RADIUS, VIEW_BOX_SIZE } from "./geometry";
+import { getMiddleRadius, RINGS, VIEW_BOX_SIZE } from "./geometry";
+import { KeySignatures } from "./KeySignatures";
 import { useCircleRotation } from "./useCircleRotation";
-import { getScaledFont, WedgeLabel } from "./WedgeLabel";
+import { WedgeLabel } from "./WedgeLabel";
 import { type CircleMark, getWrittenPosition, listWedges, type Wedge } from "./wedges";
 
 export { buildPathMarks } from "./pathMarks";
@@ -45,18 +44,14 @@ type KeyCircleProps = {
   /** The chord whose wedge is inverted. The default is the first mark's. */
   activeChord?: Chord | null;
   arrows?: readonly CircleArrow[];
+  /** Leaves out the key signatures and the centre label, which are illegible on a small circle. */
+  isIllustration?: boolean;
   /** Makes each wedge a button. Without it the circle is one labelled picture. */
   getWedgeProps?: (wedge: Wedge) => TouchableProps;
   onPressCenter?: () => void;
   /** Enables the rotation gestures. Called for each key that passes the top. */
   onRotate?: (concertKey: Key) => void;
 };
-
-const SIGNATURE_SIZE = 18;
-
-function formatSignature(signature: number): string {
-  return signature === 0 ? "♮" : `${Math.abs(signature)}${formatAccidental(Math.sign(signature))}`;
-}
 
 /** The circle of fifths: major keys outside, relative minors inside, and `concertKey` at the top. */
 export function KeyCircle({
@@ -66,12 +61,12 @@ export function KeyCircle({
   marks = getDiatonicChords(concertKey, "triad").map((chord) => ({ chord })),
   activeChord = marks[0]?.chord ?? null,
   arrows = [],
+  isIllustration = false,
   getWedgeProps,
   onPressCenter,
   onRotate,
 }: KeyCircleProps): ReactElement {
   const { t } = useTranslation("circle");
-  const { colors } = useTheme();
   const notation = useNotation(concertKey, transposition);
   const { writtenKey } = notation;
   const topIndex = getKeyPosition(writtenKey).index;
@@ -132,29 +127,8 @@ export function KeyCircle({
       >
         <Animated.View style={turningStyle}>
           <CircleDrawing size={size} wedges={wedges} arrows={positionArrows} />
-          {wedges.map(
-            ({ position: { ring, index }, signature }) =>
-              ring === "major" &&
-              signature !== null && (
-                <CircleItem
-                  key={index}
-                  index={index}
-                  radius={SIGNATURE_RADIUS}
-                  width={SIGNATURE_SIZE}
-                  height={SIGNATURE_SIZE}
-                  scale={scale}
-                  uprightStyle={uprightStyle}
-                >
-                  <AppText
-                    variant="caption"
-                    color={colors.secondaryText}
-                    allowFontScaling={false}
-                    style={getScaledFont(10.5, scale)}
-                  >
-                    {formatSignature(signature)}
-                  </AppText>
-                </CircleItem>
-              ),
+          {!isIllustration && (
+            <KeySignatures wedges={wedges} scale={scale} uprightStyle={uprightStyle} />
           )}
           {wedges.map((wedge) => {
             const { ring, index } = wedge.position;
@@ -177,15 +151,17 @@ export function KeyCircle({
             );
           })}
         </Animated.View>
-        <CircleCenter
-          title={notation.keyLabel}
-          subtitle={subtitle}
-          spokenLabel={spokenKey}
-          scale={scale}
-          isNarrow={hasSideCell}
-          onPress={onPressCenter}
-          onRotate={rotateAndAnnounce}
-        />
+        {!isIllustration && (
+          <CircleCenter
+            title={notation.keyLabel}
+            subtitle={subtitle}
+            spokenLabel={spokenKey}
+            scale={scale}
+            isNarrow={hasSideCell}
+            onPress={onPressCenter}
+            onRotate={rotateAndAnnounce}
+          />
+        )}
       </View>
     </GestureDetector>
   );

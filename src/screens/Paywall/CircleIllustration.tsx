@@ -18,5 +18,5 @@ export function CircleIllustration(): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   if (height / fontScale < MIN_WINDOW_HEIGHT) return <View style={{ height: spacing.xl }} />;
   const size = Math.max(MIN_SIZE, Math.min(height - RESERVED_HEIGHT, MAX_SIZE));
-  return <KeyCircle size={size} concertKey={concertKey} />;
+  return <KeyCircle size={size} concertKey={concertKey} isIllustration />;
 }

@@ -1,5 +1,5 @@
 import { routeArrows } from "../arrowPath";
-import { getMiddleRadius, RINGS, STEP_DEGREES } from "../geometry";
+import { RINGS, STEP_DEGREES } from "../geometry";
 import { CIRCLE_INDEXES } from "../wedges";
 
 const RING_NAMES = ["major", "minor", "diminished"] as const;
@@ -38,7 +38,7 @@ it("puts the tip of every arrow in its second wedge", () => {
   }
 });
 
-it("keeps every arrow between keys out of the centre label", () => {
+it("keeps every arrow between keys clear of the diminished cells and the centre label", () => {
   const keyPairs = pairs.filter(({ from, to }) => ![from.ring, to.ring].includes("diminished"));
 
   const radii = routeArrows(keyPairs).flatMap(({ shaft }) =>
@@ -47,5 +47,5 @@ it("keeps every arrow between keys out of the centre label", () => {
     ),
   );
 
-  expect(Math.min(...radii)).toBeGreaterThan(getMiddleRadius("diminished"));
+  expect(Math.min(...radii)).toBeGreaterThan(RINGS.diminished.outerRadius);
 });
