@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CHORD_CHIP_HEIGHT, ChordChip } from "@/components/ChordChip";
+import { ChordChip, useChipHeight } from "@/components/ChordChip";
 import { AppText, Touchable, type TouchableProps } from "@/components/ui";
 import type { ChordLabel } from "@/hooks/useNotation";
 import { createThemedStyles, radii, useTheme } from "@/themes";
@@ -33,6 +33,7 @@ export const BarChip = memo(function BarChip({
   const { t } = useTranslation("music");
   const { colors } = useTheme();
   const styles = useStyles();
+  const height = useChipHeight();
 
   if (!label) {
     return (
@@ -40,7 +41,7 @@ export const BarChip = memo(function BarChip({
         aria-label={t("spoken.noChord")}
         role={touchableProps.onPress ? "button" : "img"}
         {...touchableProps}
-        style={[styles.silentBar, isActive && styles.sounding, { width }]}
+        style={[styles.silentBar, isActive && styles.sounding, { width, height }]}
       >
         <AppText variant="numeral" color={isActive ? colors.onPrimary : colors.secondaryText}>
           {t("noChord")}
@@ -67,7 +68,6 @@ export const BarChip = memo(function BarChip({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   silentBar: {
-    height: CHORD_CHIP_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.chip,

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useChipScale } from "@/components/ChordChip";
 import { AppText, useContentWidth } from "@/components/ui";
 import type { Notation } from "@/hooks/useNotation";
 import type { ChordPosition, SectionDraft } from "@/lib/song";
@@ -25,7 +26,7 @@ export function SectionPreview({
 }: SectionPreviewProps): ReactElement {
   const { colors } = useTheme();
   const labelsByBar = section.bars.map((bar) => bar.map(({ chord }) => describeChord(chord)));
-  const rows = layoutBars(labelsByBar, labelsByBar.length, useContentWidth());
+  const rows = layoutBars(labelsByBar, labelsByBar.length, useContentWidth(), useChipScale());
   return (
     <View>
       <SectionTitle name={section.name} barCount={section.bars.length} />

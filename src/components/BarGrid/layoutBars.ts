@@ -7,6 +7,7 @@ export const CHORD_GAP = 2;
 /** Lets a two-chord bar keep the column width of its neighbours on most phones. */
 export const CHIP_HIT_SLOP = 3;
 export const BARS_PER_ROW = 4;
+const MIN_CHORD_WIDTH = sizes.touchTarget - 2 * CHIP_HIT_SLOP;
 
 /** A bar, or the add-bar button when `barIndex` equals the section's bar count. */
 export type BarCell = { barIndex: number; width: number; chordWidths: number[] };
@@ -15,10 +16,16 @@ function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+/** Narrows `widths` to `totalWidth`. Each keeps a touch target and its share of the rest. */
+function shrinkWidths(totalWidth: number, widths: readonly number[]): number[] {
+  const reservedWidth = widths.length * MIN_CHORD_WIDTH;
+  const ratio = (totalWidth - reservedWidth) / (sum(widths) - reservedWidth);
+  return widths.map((width) => MIN_CHORD_WIDTH + (width - MIN_CHORD_WIDTH) * ratio);
+}
+
 /** Shares `totalWidth` equally, except that each item gets at least its minimum where all fit. */
 function shareWidth(totalWidth: number, minWidths: readonly number[]): number[] {
-  const minTotal = sum(minWidths);
-  if (minTotal >= totalWidth) return minWidths.map(() => totalWidth / minWidths.length);
+  if (sum(minWidths) > Math.ceil(totalWidth)) return shrinkWidths(totalWidth, minWidths);
   let remainingWidth = totalWidth;
   let remainingCount = minWidths.length;
   for (const minWidth of [...minWidths].sort((first, second) => second - first)) {
@@ -29,14 +36,12 @@ function shareWidth(totalWidth: number, minWidths: readonly number[]): number[] 
   return minWidths.map((minWidth) => Math.max(minWidth, remainingWidth / remainingCount));
 }
 
-function getMinChordWidths(labels: readonly ChordLabel[]): number[] {
-  return labels.map((label) =>
-    Math.max(sizes.touchTarget - 2 * CHIP_HIT_SLOP, getMinChipWidth(label)),
-  );
+function getMinChordWidths(labels: readonly ChordLabel[], chipScale: number): number[] {
+  return labels.map((label) => Math.max(MIN_CHORD_WIDTH, getMinChipWidth(label, chipScale)));
 }
 
-function getMinBarWidth(labels: readonly ChordLabel[] = []): number {
-  const chordsWidth = sum(getMinChordWidths(labels)) + CHORD_GAP * (labels.length - 1);
+function getMinBarWidth(labels: readonly ChordLabel[], chipScale: number): number {
+  const chordsWidth = sum(getMinChordWidths(labels, chipScale)) + CHORD_GAP * (labels.length - 1);
   return Math.max(sizes.touchTarget, chordsWidth);
 }
 
@@ -48,11 +53,14 @@ export function layoutBars(
   labelsByBar: readonly (readonly ChordLabel[])[],
   cellCount: number,
   rowWidth: number,
+  chipScale: number,
 ): BarCell[][] {
   function layoutRow(firstIndex: number, columnCount: number): BarCell[][] {
     if (firstIndex >= cellCount) return [];
     const barIndexes = Array.from({ length: columnCount }, (_, column) => firstIndex + column);
-    const minWidths = barIndexes.map((barIndex) => getMinBarWidth(labelsByBar[barIndex]));
+    const minWidths = barIndexes.map((barIndex) =>
+      getMinBarWidth(labelsByBar[barIndex] ?? [], chipScale),
+    );
     const availableWidth = rowWidth - BAR_GAP * (columnCount - 1);
     if (columnCount > 1 && sum(minWidths) > availableWidth) {
       const half = columnCount / 2;
@@ -61,7 +69,7 @@ export function layoutBars(
     const cells = shareWidth(availableWidth, minWidths).map((width, column) => {
       const labels = labelsByBar[firstIndex + column] ?? [];
       const chordsWidth = width - CHORD_GAP * (labels.length - 1);
-      const chordWidths = shareWidth(chordsWidth, getMinChordWidths(labels));
+      const chordWidths = shareWidth(chordsWidth, getMinChordWidths(labels, chipScale));
       return { barIndex: firstIndex + column, width, chordWidths };
     });
     return [cells.filter(({ barIndex }) => barIndex < cellCount)];

@@ -24,7 +24,7 @@ export function ChordChipRow({ items, width }: ChordChipRowProps): ReactElement 
   return (
     <View style={styles.row}>
       {items.map((item, index) => (
-        <ChordChip key={index} {...item} width={chipWidth} style={styles.chip} />
+        <ChordChip key={index} {...item} width={chipWidth} isShort />
       ))}
     </View>
   );
@@ -32,5 +32,4 @@ export function ChordChipRow({ items, width }: ChordChipRowProps): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
-  chip: { height: 52 },
 });

@@ -10,10 +10,10 @@ const MIN_READABLE_NUMERAL_SIZE = 10;
 type FittedLabel = { symbolLines: string[]; symbolSize: number; numeralSize: number };
 
 /** The narrowest chip in which `label` is still comfortable to read. */
-export function getMinChipWidth({ symbol, numeral }: ChordLabel): number {
+export function getMinChipWidth({ symbol, numeral }: ChordLabel, scale = 1): number {
   const symbolWidth = estimateTextWidth(symbol) * MIN_READABLE_SYMBOL_SIZE;
   const numeralWidth = estimateTextWidth(numeral) * MIN_READABLE_NUMERAL_SIZE;
-  return Math.max(symbolWidth, numeralWidth) + HORIZONTAL_PADDING;
+  return Math.max(symbolWidth, numeralWidth) * scale + HORIZONTAL_PADDING;
 }
 
 /** The largest font sizes, in points, at which `label` fits a chip of `chipWidth`. */

@@ -1,22 +1,25 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText, Touchable, type TouchableProps } from "@/components/ui";
 import type { ChordLabel } from "@/hooks/useNotation";
-import { maxFontScales, radii, useTheme } from "@/themes";
+import { radii, useTheme } from "@/themes";
 
 import { FunctionShape } from "../DegreeShape";
 import { fitChordLabel } from "./fitChordLabel";
+import { useChipHeight, useChipScale } from "./useChipScale";
 
 export { getMinChipWidth } from "./fitChordLabel";
+export { useChipHeight, useChipScale } from "./useChipScale";
 
-export const CHORD_CHIP_HEIGHT = 58;
 const UNMEASURED_WIDTH = 72;
 
 type ChordChipProps = TouchableProps & {
   label: ChordLabel;
   /** Inverts the chip: the chord is sounding or chosen. */
   isActive?: boolean;
+  /** For a row of choices, which is lower than a row of bars. */
+  isShort?: boolean;
   /** In points. Without it the chip shares its row equally and measures itself. */
   width?: number;
 };
@@ -25,6 +28,7 @@ type ChordChipProps = TouchableProps & {
 export function ChordChip({
   label,
   isActive = false,
+  isShort = false,
   width,
   style,
   children,
@@ -32,7 +36,8 @@ export function ChordChip({
 }: ChordChipProps): ReactElement {
   const { colors, harmony, usesShapes } = useTheme();
   const [measuredWidth, setMeasuredWidth] = useState(UNMEASURED_WIDTH);
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.chord);
+  const fontScale = useChipScale();
+  const height = useChipHeight(isShort);
   const { symbolLines, symbolSize, numeralSize } = fitChordLabel(
     label,
     width ?? measuredWidth,
@@ -53,7 +58,7 @@ export function ChordChip({
       style={[
         styles.chip,
         width ? { width } : styles.flexible,
-        { backgroundColor: isActive ? solid : tint },
+        { height, backgroundColor: isActive ? solid : tint },
         !isButton && styles.inert,
         style,
       ]}
@@ -92,7 +97,6 @@ export function ChordChip({
 
 const styles = StyleSheet.create({
   chip: {
-    height: CHORD_CHIP_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     paddingBottom: 2,

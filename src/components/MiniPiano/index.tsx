@@ -21,6 +21,9 @@ import { createThemedStyles, fonts, useTheme } from "@/themes";
 const BLACK_KEY_WIDTH = 0.66;
 /** Keeps the keys in proportion on a tablet. */
 const MIN_KEY_ASPECT_RATIO = 1.9;
+/** The labels grow with keys wider than this, up to `MAX_LABEL_SCALE`. */
+const PHONE_KEY_WIDTH = 24;
+const MAX_LABEL_SCALE = 1.5;
 const HIGHEST_MIDI = 72;
 
 type MiniPianoProps = {
@@ -61,6 +64,7 @@ export function MiniPiano({
   );
   const whiteKeys = allKeys.filter((midi) => !isBlackKey(midi));
   const keyWidth = useContentWidth() / whiteKeys.length;
+  const labelScale = Math.min(MAX_LABEL_SCALE, Math.max(1, keyWidth / PHONE_KEY_WIDTH));
   const toPercent = (keyCount: number): DimensionValue => `${(100 * keyCount) / whiteKeys.length}%`;
   const spokenNotes = notes.map((midi) => speakNote(spellNote(midi, concertKey, chord)));
 
@@ -74,6 +78,7 @@ export function MiniPiano({
     };
     // A black key is too narrow for a letter and its accidental side by side.
     const labelLines = isBlack || lowestMidi === 36 ? Array.from(noteLabel) : [noteLabel];
+    const fontSize = (isBlack ? 8.5 : 10) * labelScale;
     return (
       <View
         key={midi}
@@ -89,7 +94,7 @@ export function MiniPiano({
               key={line}
               color={onSolid}
               allowFontScaling={false}
-              style={[styles.label, isBlack && styles.blackKeyLabel]}
+              style={[styles.label, { fontSize, lineHeight: 1.15 * fontSize }]}
             >
               {line}
             </AppText>
@@ -137,6 +142,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: 3,
     backgroundColor: colors.blackKey,
   },
-  label: { fontFamily: fonts.bold, fontSize: 10, lineHeight: 11 },
-  blackKeyLabel: { fontSize: 8.5, lineHeight: 10 },
+  label: { fontFamily: fonts.bold },
 }));

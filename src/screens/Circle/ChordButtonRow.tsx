@@ -11,8 +11,6 @@ type ChordButtonRowProps = { buttons: readonly ComponentProps<typeof ChordChip>[
 const GAP = spacing.xs;
 /** A button's touch target includes half the gap on each side. */
 const MIN_BUTTON_WIDTH = sizes.touchTarget - GAP;
-/** Seven touch targets. On the narrowest phones this reaches into the gutters. */
-const MIN_ROW_WIDTH = 7 * sizes.touchTarget - GAP;
 
 /** Equal widths if every minimum allows them; otherwise each minimum plus a share of the rest. */
 function distributeWidth(totalWidth: number, minWidths: readonly number[]): number[] {
@@ -26,7 +24,8 @@ function distributeWidth(totalWidth: number, minWidths: readonly number[]): numb
 export function ChordButtonRow({ buttons }: ChordButtonRowProps): ReactElement {
   const { t } = useTranslation("circle");
   const contentWidth = useContentWidth();
-  const rowWidth = Math.max(contentWidth, MIN_ROW_WIDTH);
+  // On the narrowest phones, seven touch targets reach into the gutters.
+  const rowWidth = Math.max(contentWidth, buttons.length * sizes.touchTarget - GAP);
   const widths = distributeWidth(
     rowWidth - GAP * (buttons.length - 1),
     buttons.map(({ label }) => Math.max(MIN_BUTTON_WIDTH, getMinChipWidth(label))),
@@ -40,13 +39,7 @@ export function ChordButtonRow({ buttons }: ChordButtonRowProps): ReactElement {
         style={[styles.row, { marginHorizontal: (contentWidth - rowWidth) / 2 }]}
       >
         {buttons.map((button, index) => (
-          <ChordChip
-            key={index}
-            {...button}
-            width={widths[index]}
-            hitSlop={GAP / 2}
-            style={styles.button}
-          />
+          <ChordChip key={index} {...button} width={widths[index]} hitSlop={GAP / 2} isShort />
         ))}
       </View>
     </ChipRow>
@@ -55,5 +48,4 @@ export function ChordButtonRow({ buttons }: ChordButtonRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: GAP },
-  button: { height: 52 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { ChordChip, getMinChipWidth } from "@/components/ChordChip";
+import { ChordChip, getMinChipWidth, useChipScale } from "@/components/ChordChip";
 import { AppText, useContentWidth } from "@/components/ui";
 import type { ChordLabel } from "@/hooks/useNotation";
 import { spacing, useTheme } from "@/themes";
@@ -22,7 +22,8 @@ export function StepStrip({ labels, activeIndex, onSelect }: StepStripProps): Re
   const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
-  const chipWidth = Math.max(MIN_CHIP_WIDTH, ...labels.map(getMinChipWidth));
+  const minWidths = labels.map((label) => getMinChipWidth(label));
+  const chipWidth = Math.max(MIN_CHIP_WIDTH, ...minWidths) * useChipScale();
   const offset = activeIndex * (chipWidth + spacing.xs) - (useContentWidth() - chipWidth) / 2;
 
   useEffect(() => {

@@ -10,11 +10,11 @@ export type EditorRow = { key: string; section: Section } & (
   | ({ type: "bars" } & BarsRow)
 );
 
-type RowOptions = { notation: Notation; rowWidth: number; isEditable: boolean };
+type RowOptions = { notation: Notation; rowWidth: number; chipScale: number; isEditable: boolean };
 
 function buildSectionRows(
   section: Section,
-  { notation, rowWidth, isEditable }: RowOptions,
+  { notation, rowWidth, chipScale, isEditable }: RowOptions,
 ): EditorRow[] {
   const labelsByBar = getSectionBars(section).map((bar) =>
     bar.map(({ chord }) => notation.describeChord(chord)),
@@ -22,7 +22,8 @@ function buildSectionRows(
   // The add-bar button fills a gap in the last row; a full row would push it onto a row of its own.
   const hasAddButton =
     isEditable && section.barCount < SONG_LIMITS.maxBars && section.barCount % BARS_PER_ROW !== 0;
-  const barRows = layoutBars(labelsByBar, section.barCount + Number(hasAddButton), rowWidth);
+  const cellCount = section.barCount + Number(hasAddButton);
+  const barRows = layoutBars(labelsByBar, cellCount, rowWidth, chipScale);
   const rows: EditorRow[] = [
     { type: "heading", key: section.id, section },
     ...barRows.map((cells, index): EditorRow => ({

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import FileX from "lucide-react-native/icons/file-x";
 import { type ReactElement, useCallback, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
-import { EmptyState, Screen, useContentInset, useContentWidth } from "@/components/ui";
+import { useChipScale } from "@/components/ChordChip";
+import { MissingSong } from "@/components/MissingSong";
+import { Screen, useContentInset, useContentWidth } from "@/components/ui";
 import { useAccessGate, useIsAllowed } from "@/hooks/useAccessGate";
 import { useNotation } from "@/hooks/useNotation";
 import { useSongsStore } from "@/hooks/useStores";
@@ -26,21 +26,9 @@ import { useSelectSong } from "./useSelectSong";
 
 export function SongEditorScreen({
   route,
-  navigation,
 }: NativeStackScreenProps<RootStackParams, "SongEditor">): ReactElement {
-  const { t } = useTranslation("editor");
   const song = useSongsStore((state) => state.songs[route.params.songId]);
-  if (song) return <SongEditor key={song.id} song={song} />;
-  return (
-    <Screen onBack={navigation.goBack}>
-      <EmptyState
-        icon={FileX}
-        title={t("missing.title")}
-        message={t("missing.message")}
-        action={{ label: t("missing.action"), onPress: navigation.goBack }}
-      />
-    </Screen>
-  );
+  return song ? <SongEditor key={song.id} song={song} /> : <MissingSong />;
 }
 
 function SongEditor({ song }: { song: Song }): ReactElement {
@@ -51,12 +39,13 @@ function SongEditor({ song }: { song: Song }): ReactElement {
   useSelectSong(song);
   const notation = useNotation(getSongKey(song), song.transposition);
   const rowWidth = useContentWidth();
+  const chipScale = useChipScale();
   const contentInset = useContentInset();
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
 
   const buildRows = useMemo(
-    () => createRowBuilder({ notation, rowWidth, isEditable }),
-    [notation, rowWidth, isEditable],
+    () => createRowBuilder({ notation, rowWidth, chipScale, isEditable }),
+    [notation, rowWidth, chipScale, isEditable],
   );
   const rows = useMemo(() => buildRows(song.sections), [buildRows, song.sections]);
   const followingListProps = useFollowPlayback(songId, rows);

@@ -8,9 +8,9 @@ function toLabels(chart) {
     .map((bar) => (bar.match(/\S+/g) ?? []).map((symbol) => ({ symbol, numeral: "I" })));
 }
 
-function layoutChart(chart) {
+function layoutChart(chart, chipScale = 1) {
   const labels = toLabels(chart);
-  return layoutBars(labels, labels.length, ROW_WIDTH);
+  return layoutBars(labels, labels.length, ROW_WIDTH, chipScale);
 }
 
 function listBarIndexes(rows) {
@@ -38,4 +38,14 @@ test("a wider bar takes width from its neighbours and the row stays full", () =>
 test("a bar of four long chords gets a row of its own, and later rows start on bar 5", () => {
   const rows = layoutChart("F♯maj7♯11/A♯ C♯m7♭5/G D♯m(maj7) G♯7♭13/B♯|C|F|G|C");
   expect(listBarIndexes(rows)).toEqual([[0], [1], [2, 3], [4]]);
+});
+
+test("larger chips halve a row of two-chord bars instead of shrinking their text", () => {
+  const chart = "Dm7 G7|Dm7 G7|Dm7 G7|Dm7 G7";
+  expect([layoutChart(chart).length, layoutChart(chart, 1.3).length]).toEqual([1, 2]);
+});
+
+test("in an overfull bar, a short chord keeps a touch target and leaves the rest to long ones", () => {
+  const [[{ chordWidths }]] = layoutChart("F♯maj7♯11/A♯ C♯maj7♯11/G D♯m(maj7)/F♯ C", 1.3);
+  expect(chordWidths[3]).toBe(38);
 });
