@@ -7,10 +7,18 @@ import { browserFiles } from "./files";
 import { browserOrientation } from "./orientation";
 import { browserSecureStorage } from "./secureStorage";
 
+/** A browser scrolls a clipped view to reveal the focused element, which shifts an opening sheet. */
+function resetClippedViewScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") {
+    target.scrollTop = 0;
+  }
+}
+
 /** Stand-ins for what a browser lacks. */
 export function createBrowserStandIns(): Partial<Services> {
   // react-native-web has only the older name of this function, which the bottom sheet calls on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  document.addEventListener("scroll", resetClippedViewScroll, { capture: true });
   return {
     audio: createBrowserAudio(),
     files: browserFiles,

@@ -36,7 +36,7 @@ export function StringSteppers({ draft, onChange }: StringSteppersProps): ReactE
   const playNote = usePlaybackStore((state) => state.playNote);
   const { instrument, strings } = draft;
   const { stringCount, openStringMidi } = STRING_INSTRUMENTS[instrument];
-  const fitsOneRow = strings.length * sizes.touchTarget <= useContentWidth();
+  const fitsOneRow = strings.length * sizes.touchTarget <= useContentWidth() - 2 * spacing.sm;
 
   function retuneString(stringIndex: number, midi: number): void {
     onChange(strings.map((openMidi, index) => (index === stringIndex ? midi : openMidi)));

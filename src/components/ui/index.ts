@@ -19,6 +19,7 @@ export * from "./SearchField";
 export * from "./SectionLabel";
 export * from "./SegmentedControl";
 export * from "./Sheet";
+export * from "./SheetButtons";
 export * from "./SwitchRow";
 export * from "./TextField";
 export * from "./TextPromptSheet";

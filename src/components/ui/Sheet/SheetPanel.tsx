@@ -150,7 +150,8 @@ function useBackButton(onBackPress: () => void): void {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  titles: { flex: 1, paddingLeft: spacing.xs },
+  header: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
+  // Centres the title's first line on the close button.
+  titles: { flex: 1, paddingLeft: spacing.xs, paddingTop: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

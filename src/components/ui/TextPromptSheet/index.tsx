@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { countCodePoints } from "@/lib/song";
 
-import { Button } from "../Button";
 import { Chip } from "../Chip";
 import { ChipRow } from "../ChipRow";
 import { Sheet } from "../Sheet";
+import { SheetButtons } from "../SheetButtons";
 import { TextField } from "../TextField";
 
 type TextPromptSheetProps = {
@@ -69,8 +69,11 @@ export function TextPromptSheet({
           ))}
         </ChipRow>
       )}
-      <Button label={t("save")} disabled={isTooLong || isMissing} onPress={submitTypedText} />
-      <Button label={t("cancel")} variant="plain" size="small" onPress={onClose} />
+      <SheetButtons
+        canSave={!isTooLong && !isMissing}
+        onCancel={onClose}
+        onSave={submitTypedText}
+      />
     </Sheet>
   );
 }

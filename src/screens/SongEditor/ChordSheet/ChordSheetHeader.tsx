@@ -46,6 +46,7 @@ export function ChordSheetHeader({
           >
             <AppText
               variant="title"
+              isCentered
               color={label ? colors.text : colors.secondaryText}
               style={styles.symbol}
             >

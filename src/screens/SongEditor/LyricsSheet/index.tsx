@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
-import { Button, Sheet, TextField } from "@/components/ui";
+import { Sheet, SheetButtons, TextField } from "@/components/ui";
 import { useEditSong } from "@/hooks/useEditSong";
 import {
   countCodePoints,
@@ -11,7 +11,6 @@ import {
   type Song,
   SONG_LIMITS,
 } from "@/lib/song";
-import { spacing } from "@/themes";
 
 /** The field scrolls beyond this share of the window, so that the buttons clear the keyboard. */
 const FIELD_HEIGHT_RATIO = 0.24;
@@ -20,7 +19,7 @@ type LyricsSheetProps = { song: Song; section: Section; onClose: () => void };
 
 /** Edits a section's lyrics. Dismissing the sheet saves, so typed text is never lost. */
 export function LyricsSheet({ song, section, onClose }: LyricsSheetProps): ReactElement {
-  const { t } = useTranslation(["import", "common"]);
+  const { t } = useTranslation("import");
   const editSong = useEditSong(song.id);
   const { height } = useWindowDimensions();
   const [initialLyrics] = useState(section.lyrics);
@@ -57,25 +56,12 @@ export function LyricsSheet({ song, section, onClose }: LyricsSheetProps): React
         autoFocus={initialLyrics === ""}
         style={{ height: height * FIELD_HEIGHT_RATIO }}
       />
-      <View style={styles.buttons}>
-        <Button
-          label={isChanged ? t("lyrics.discard") : t("common:cancel")}
-          variant="secondary"
-          onPress={onClose}
-          style={styles.button}
-        />
-        <Button
-          label={t("common:save")}
-          disabled={isTooLong}
-          onPress={saveLyrics}
-          style={styles.button}
-        />
-      </View>
+      <SheetButtons
+        cancelLabel={isChanged ? t("lyrics.discard") : undefined}
+        canSave={!isTooLong}
+        onCancel={onClose}
+        onSave={saveLyrics}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  button: { flexGrow: 1 },
-});
