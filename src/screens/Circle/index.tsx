@@ -88,7 +88,7 @@ export function CircleScreen(): ReactElement {
   const activeChord = soundingEvent?.chord ?? selectedChord ?? initialChord ?? null;
   const voicing = soundingEvent?.voicing ?? (activeChord && voiceChord(activeChord, null));
   const explanation =
-    buttons.length === 0
+    overlay === "path" && songChords.length === 0
       ? t("overlays.path.empty")
       : t(`overlays.${overlay}.${level}`, {
           parallelKey: notation.formatKey(getParallelKey(notation.writtenKey)),
@@ -163,15 +163,13 @@ export function CircleScreen(): ReactElement {
             ))}
           </ChipRow>
         </View>
-        {buttons.length > 0 && (
-          <ChordButtonRow
-            buttons={buttons.map(({ chord, label }) => ({
-              label,
-              isActive: activeChord !== null && isSameChord(chord, activeChord),
-              ...getChordProps(chord),
-            }))}
-          />
-        )}
+        <ChordButtonRow
+          buttons={buttons.map(({ chord, label }) => ({
+            label,
+            isActive: activeChord !== null && isSameChord(chord, activeChord),
+            ...getChordProps(chord),
+          }))}
+        />
         <AppText variant="secondary" aria-live="polite" isCentered>
           {explanation}
         </AppText>

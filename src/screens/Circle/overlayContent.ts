@@ -157,7 +157,10 @@ function buildRelatedKeys({
 }
 
 /** Colours every chord of the song, and numbers the last few: arrows for all would hide the labels. */
-function buildPath({ songChords, notation }: OverlayContext): OverlayContent {
+function buildPath(context: OverlayContext): OverlayContent {
+  const { songChords, notation } = context;
+  // Offers the chords to start a path with.
+  if (songChords.length === 0) return buildInKey(context);
   const pathChords = removeRepeatedChords(songChords).slice(-PATH_LENGTH);
   return {
     buttons: toButtons(pathChords, notation),

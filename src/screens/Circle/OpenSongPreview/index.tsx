@@ -75,7 +75,9 @@ export function OpenSongPreview({
               <AppText variant="control" numberOfLines={1} style={styles.title}>
                 {song.title}
               </AppText>
-              <ChevronRight color={colors.secondaryText} size={sizes.smallIcon} />
+              <View>
+                <ChevronRight color={colors.secondaryText} size={sizes.smallIcon} />
+              </View>
             </View>
             {hasChords && !isInOtherKey && (
               <AppText variant="secondary" numberOfLines={1}>
@@ -141,6 +143,7 @@ const styles = StyleSheet.create({
   titleLine: {
     flexDirection: "row",
     flexWrap: "wrap",
+    columnGap: spacing.xs,
     paddingRight: spacing.xs,
   },
   link: { flexGrow: 1, flexBasis: 120, flexDirection: "row", alignItems: "center" },
