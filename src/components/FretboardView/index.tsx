@@ -12,6 +12,7 @@ import {
   type StringInstrument,
 } from "@/lib/instruments";
 import { toPitchClass } from "@/lib/theory";
+import { sizes } from "@/themes";
 
 import { DiagramViewport } from "../DiagramViewport";
 import { NoteMarker } from "../NoteMarker";
@@ -95,6 +96,8 @@ export function FretboardView(props: FretboardViewProps): ReactElement {
         key={key}
         aria-label={`${speakScaleNote(note)}, ${speakPosition(position)}`}
         aria-busy={position === activePosition}
+        // Twelve frets across the narrowest phone are each a little under a touch target.
+        hitSlop={Math.max(0, Math.ceil((sizes.touchTarget - geometry.fretWidth) / 2))}
         onPress={() => onPressNote(midi)}
         style={style}
       >
