@@ -184,7 +184,7 @@ describe("when billing is unreachable", () => {
 
     await press("Start trial");
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/Couldn’t get through/);
+    expect(screen.getByRole("alert")).toHaveTextContent(/Couldn't get through/);
   });
 });
 

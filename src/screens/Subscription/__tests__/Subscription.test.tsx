@@ -48,6 +48,6 @@ it.each(["Manage", "Restore"])(
 
     await press(buttonName);
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/Couldn’t get through/);
+    expect(screen.getByRole("alert")).toHaveTextContent(/Couldn't get through/);
   },
 );
