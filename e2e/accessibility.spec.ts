@@ -1,7 +1,8 @@
 import { expect, type Page, test } from "@playwright/test";
 import type axe from "axe-core";
 
-import { openScene } from "./support/app";
+import { openScene, waitForStableLayout } from "./support/app";
+import { createDeviceEmulator, PHONE, SMALL_PHONE } from "./support/devices";
 import { loadScenes } from "./support/loadScenes";
 import { exposeReactProps } from "./support/reactProps";
 
@@ -52,12 +53,19 @@ for (const scene of loadScenes()) {
       if (message.type() === "error" && !isExpected) consoleErrors.push(message.text());
     });
 
+    const emulateDevice = await createDeviceEmulator(page, scene);
+    await emulateDevice(PHONE);
     await openScene(page, scene);
+    const axeViolations = await findAxeViolations(page);
+    const smallTargets = await findSmallTargets(page);
+    await emulateDevice(SMALL_PHONE);
+    await waitForStableLayout(page);
+    smallTargets.push(...(await findSmallTargets(page)));
 
-    expect({
-      axeViolations: await findAxeViolations(page),
-      smallTargets: await findSmallTargets(page),
-      consoleErrors,
-    }).toEqual({ axeViolations: [], smallTargets: [], consoleErrors: [] });
+    expect({ axeViolations, smallTargets, consoleErrors }).toEqual({
+      axeViolations: [],
+      smallTargets: [],
+      consoleErrors: [],
+    });
   });
 }

@@ -7,5 +7,9 @@ export default defineConfig({
   testDir: ".",
   testMatch: "screenshots.capture.ts",
   use: { ...baseConfig.use, deviceScaleFactor: 1.5 },
-  projects: [{ name: "light" }, { name: "dark" }, { name: "colourblind" }],
+  projects: [
+    { name: "light" },
+    { name: "dark", grepInvert: /@largeText/ },
+    { name: "colourblind", grepInvert: /@largeText/ },
+  ],
 });

@@ -8,8 +8,6 @@ import { getDefaultTuningId, INSTRUMENTS } from "@/lib/instruments";
 import { choose, openTab, press } from "../support/app";
 import type { Scene } from "../support/scene";
 
-const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
-
 function createState(settings: InitialState["settings"] = {}, tonic = "E"): InitialState {
   return { settings, selection: { key: toKey(tonic) }, storageItems: toTuningItems(OPEN_E_MINOR) };
 }
@@ -33,7 +31,6 @@ async function openTuningSheet(page: Page): Promise<void> {
 async function openLandscape(page: Page): Promise<void> {
   await openScale(page, "Dorian");
   await press(page, "Full screen");
-  await page.setViewportSize(LANDSCAPE_VIEWPORT);
 }
 
 export const scenes: Scene[] = [
@@ -95,10 +92,17 @@ export const scenes: Scene[] = [
       await press(page, "Play scale");
     },
   },
-  { name: "scale-landscape-guitar", state: createState(), open: openLandscape },
+  { name: "scale-landscape-guitar", state: createState(), isLandscape: true, open: openLandscape },
+  {
+    name: "scale-landscape-eight-string",
+    state: createState({ tuningId: "guitar-eight-string" }),
+    isLandscape: true,
+    open: openLandscape,
+  },
   {
     name: "scale-landscape-piano",
     state: createState({ instrument: "piano", tuningId: "piano-standard" }, "C#m"),
+    isLandscape: true,
     open: openLandscape,
   },
   {

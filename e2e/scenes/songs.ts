@@ -51,6 +51,28 @@ export const scenes: Scene[] = [
   { name: "songs-empty" },
   createListScene("list", undefined),
   createListScene("no-results", (page) => page.getByRole("searchbox").fill("lighthouse")),
+  {
+    name: "songs-loading",
+    state: {
+      songs: Array.from({ length: 100 }, (_, index) =>
+        createSong("C | G | Am | F", { id: `idea-${index}`, title: `Idea ${index}` }),
+      ),
+    },
+    async prepare(page) {
+      // Stalls the second batch: the storage module awaits whatever `getItem` returns.
+      await page.addInitScript(() => {
+        const getItem = localStorage.getItem.bind(localStorage);
+        let songCount = 0;
+        Object.assign(Storage.prototype, {
+          getItem: (key: string) =>
+            key.startsWith("song.") && ++songCount > 40
+              ? new Promise(() => undefined)
+              : getItem(key),
+        });
+      });
+    },
+    open: (page) => page.getByRole("searchbox").fill("lighthouse"),
+  },
   createListScene("new", (page) => press(page, "New song")),
   createListScene("menu", (page) => press(page, "More for Harbour Lights")),
   createListScene("rename", (page) => openSongAction(page, "Rename")),

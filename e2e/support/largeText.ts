@@ -2,6 +2,15 @@ import type { Page } from "@playwright/test";
 
 import { exposeReactProps } from "./reactProps";
 
+/** Makes `useWindowDimensions` report `fontScale`, which react-native-web fixes at 1. */
+export async function overrideFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.route(/\.bundle\?/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll("fontScale: 1,", `fontScale: ${fontScale},`);
+    await route.fulfill({ response, body });
+  });
+}
+
 /** Scales text as a phone's font-size setting does, which react-native-web does not implement. */
 export async function scaleText(page: Page, fontScale: number): Promise<void> {
   await exposeReactProps(page);

@@ -6,6 +6,8 @@ export type Scene = {
   /** Kebab case; it becomes the screenshot's file name. */
   name: string;
   state?: InitialState;
+  /** The screen locks the device to landscape. */
+  isLandscape?: boolean;
   /** Runs before the app loads, to route requests or add init scripts. */
   prepare?(page: Page): Promise<void>;
   /** Leads from the first screen to the scene, and waits until it shows. */
