@@ -1,10 +1,12 @@
 //! Assembles the HTTP server and its background tasks, and shuts them down together.
 
 use std::net::{SocketAddr, TcpListener};
+use std::num::NonZeroUsize;
 use std::sync::Arc;
+use std::thread;
 
 use actix_web::dev::Server;
-use actix_web::{App, HttpServer, web};
+use actix_web::{App, HttpServer};
 use anyhow::Context;
 use tokio_cron_scheduler::JobScheduler;
 use tracing_actix_web::TracingLogger;
@@ -15,38 +17,43 @@ use crate::config::Config;
 use crate::database::Database;
 use crate::events::{self, EventHub};
 use crate::state::AppState;
+use crate::workers::plan_workers;
 use crate::{http, jobs, songs};
 
 pub struct Application {
     address: SocketAddr,
     scheduler: JobScheduler,
     server: Server,
-    state: web::Data<AppState>,
+    state: AppState,
 }
 
 impl Application {
     /// Applies pending migrations and binds the socket. Nothing is served until [`Self::run_until`].
     pub async fn build(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
+        let worker_plan = plan_workers(config.database.pool_size, thread::available_parallelism()?);
         let database = Database::open(config.database).await?;
         let scheduler =
             jobs::build_scheduler(&config.cleanup_schedule, database.clone(), clock.clone())
                 .await?;
-        let state = web::Data::new(AppState {
+        let state = AppState {
             clock,
             code_hasher: CodeHasher::new(),
             database,
             event_hub: EventHub::new(config.heartbeat_interval),
             mailer: Mailer::new(config.smtp.build(), config.mail_from),
             trusted_proxies: config.trusted_proxies,
-        });
+        };
 
         let listener = TcpListener::bind(config.bind_address)
             .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
         let address = listener.local_addr()?;
-        let worker_state = state.clone();
+        let shared_state = state.clone();
         let server = HttpServer::new(move || {
+            let state = shared_state.clone();
             App::new()
-                .app_data(worker_state.clone())
+                .data_factory(move || {
+                    build_worker_state(state.clone(), worker_plan.connections_per_worker)
+                })
                 .wrap(http::build_default_headers())
                 .wrap(http::build_cors(&config.allowed_origins))
                 .wrap(TracingLogger::<http::RequestSpan>::new())
@@ -55,6 +62,7 @@ impl Application {
                 .configure(events::configure_routes)
                 .configure(|routes| http::configure_routes(routes, &config.static_directory))
         })
+        .workers(worker_plan.worker_count.get())
         // A client that closes its event stream frees its slot at once, not at a later heartbeat.
         .h1_allow_half_closed(false)
         .tcp_nodelay(true)
@@ -93,4 +101,14 @@ impl Application {
         self.scheduler.shutdown().await?;
         Ok(server_task.await??)
     }
+}
+
+async fn build_worker_state(
+    shared_state: AppState,
+    pool_size: NonZeroUsize,
+) -> anyhow::Result<AppState> {
+    Ok(AppState {
+        database: shared_state.database.with_own_pool(pool_size)?,
+        ..shared_state
+    })
 }

@@ -17,3 +17,4 @@ mod http;
 mod schema;
 mod songs;
 mod state;
+mod workers;

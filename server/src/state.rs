@@ -7,7 +7,8 @@ use crate::clock::Clock;
 use crate::database::Database;
 use crate::events::EventHub;
 
-/// The dependencies that request handlers share.
+/// The dependencies of request handlers. Clones share every one of them.
+#[derive(Clone)]
 pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub code_hasher: CodeHasher,

@@ -20,6 +20,7 @@ type Memory = Vec<Block>;
 ///
 /// The working memory is reused. `Argon2::hash_password` allocates it for each hash, and glibc
 /// fails to reuse such aligned blocks, so a burst of sign-ins would leave gigabytes resident.
+#[derive(Clone)]
 pub struct CodeHasher {
     idle_memory: Arc<Mutex<Vec<Memory>>>,
     permits: Arc<Semaphore>,

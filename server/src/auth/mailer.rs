@@ -15,6 +15,7 @@ const HTML_TEMPLATE: &str = include_str!("../../templates/sign_in.html");
 /// Below the app's 10 s request timeout, so that the app receives the 503.
 const SEND_TIMEOUT: Duration = Duration::from_secs(8);
 
+#[derive(Clone)]
 pub struct Mailer {
     sender: Mailbox,
     transport: AsyncSmtpTransport<Tokio1Executor>,

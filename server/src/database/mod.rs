@@ -3,12 +3,13 @@
 mod connector;
 mod migrations;
 
+use std::num::NonZeroUsize;
 use std::time::Duration;
 
 use anyhow::{Context, anyhow};
 use diesel_async::AsyncPgConnection;
 use diesel_async::methods::ExecuteDsl;
-use diesel_async::pooled_connection::deadpool::{Object, Pool};
+use diesel_async::pooled_connection::deadpool::{BuildError, Object, Pool};
 use diesel_async::pooled_connection::{
     AsyncDieselConnectionManager, ManagerConfig, RecyclingMethod,
 };
@@ -27,7 +28,7 @@ pub struct Database {
 }
 
 impl Database {
-    /// Connects, applies pending migrations and builds the pool.
+    /// Connects, applies pending migrations and builds a pool of one connection.
     pub async fn open(config: DatabaseConfig) -> anyhow::Result<Self> {
         let connector = Connector::new(config.connection, config.timeout)?;
         let connection = connector
@@ -36,24 +37,19 @@ impl Database {
             .context("cannot connect to PostgreSQL at DATABASE_URL")?;
         migrations::run_migrations(connection).await?;
 
-        let pool_connector = connector.clone();
-        let mut manager_config = ManagerConfig::default();
-        // The manager discards closed connections without a test query.
-        manager_config.recycling_method = RecyclingMethod::Fast;
-        manager_config.custom_setup = Box::new(move |_| {
-            let connector = pool_connector.clone();
-            async move { connector.connect_with_timeouts().await }.boxed()
-        });
-        // The connector holds the address, so the manager's own is unused.
-        let manager = AsyncDieselConnectionManager::new_with_config("", manager_config);
-        let pool = Pool::builder(manager)
-            .max_size(config.pool_size.get())
-            .build()?;
-
         Ok(Self {
+            pool: build_pool(&connector, NonZeroUsize::MIN)?,
             connector,
-            pool,
             timeout: config.timeout,
+        })
+    }
+
+    /// The same database with a separate pool. A connection's I/O runs on the thread that opened
+    /// it, so a pool that only one thread uses saves two thread wake-ups for each statement.
+    pub(crate) fn with_own_pool(&self, pool_size: NonZeroUsize) -> Result<Self, BuildError> {
+        Ok(Self {
+            pool: build_pool(&self.connector, pool_size)?,
+            ..self.clone()
         })
     }
 
@@ -96,6 +92,23 @@ impl Database {
             .await
             .map_err(|_| build_unavailable_error(&format!("no answer in {:?}", self.timeout)))?
     }
+}
+
+fn build_pool(
+    connector: &Connector,
+    size: NonZeroUsize,
+) -> Result<Pool<AsyncPgConnection>, BuildError> {
+    let connector = connector.clone();
+    let mut config = ManagerConfig::default();
+    // The manager discards closed connections without a test query.
+    config.recycling_method = RecyclingMethod::Fast;
+    config.custom_setup = Box::new(move |_| {
+        let connector = connector.clone();
+        async move { connector.connect_with_timeouts().await }.boxed()
+    });
+    // The connector holds the address, so the manager's own is unused.
+    let manager = AsyncDieselConnectionManager::new_with_config("", config);
+    Pool::builder(manager).max_size(size.get()).build()
 }
 
 fn build_unavailable_error(cause: &impl std::fmt::Display) -> ApiError {

@@ -30,6 +30,23 @@ async fn a_write_on_one_instance_reaches_a_stream_on_another() {
 }
 
 #[tokio::test]
+async fn a_write_reaches_the_streams_of_every_worker() {
+    // Eight connections allow two workers, which accept clients in turn.
+    let app = TestApp::start_with(&[("DATABASE_POOL_SIZE", "8")]).await;
+    let client = app.sign_in(EMAIL).await;
+    let mut streams = Vec::new();
+    for _ in 0..4 {
+        streams.push(client.open_events().await);
+    }
+
+    client.push(&Edit::create("Song")).await;
+
+    for stream in &mut streams {
+        assert_eq!(stream.read_revision_after(0).await, Some(1));
+    }
+}
+
+#[tokio::test]
 async fn a_stream_carries_its_own_accounts_changes_only() {
     let (app, client) = TestApp::start_signed_in().await;
     let other = app.sign_in("other@example.com").await;
