@@ -37,8 +37,7 @@ export type FretboardGeometry = {
 
 function getStringSpacing({ stringCount, isCompact, expandedHeight }: GeometryOptions): number {
   if (expandedHeight !== undefined) {
-    const fittingSpacing = (expandedHeight - FRET_NUMBER_HEIGHT) / stringCount;
-    return Math.max(sizes.touchTarget, Math.min(MAX_STRING_SPACING, fittingSpacing));
+    return Math.min(MAX_STRING_SPACING, (expandedHeight - FRET_NUMBER_HEIGHT) / stringCount);
   }
   if (isCompact) return stringCount > 4 ? COMPACT_STRING_SPACING : COMPACT_FRET_WIDTH;
   return stringCount > 4 ? sizes.touchTarget : 52;

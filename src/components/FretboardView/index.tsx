@@ -59,6 +59,10 @@ export function FretboardView(props: FretboardViewProps): ReactElement {
   // Of the positions that sound a pitch, the one nearest the nut is lit.
   const activePosition = positions.find(({ midi }) => midi === activeMidi);
 
+  // Full screen on a phone shows every string and twelve frets, so a cell can be under a touch target.
+  const cellSize = Math.min(geometry.fretWidth, geometry.stringSpacing);
+  const hitSlop = Math.max(0, Math.ceil((sizes.touchTarget - cellSize) / 2));
+
   function getCellStyle(stringIndex: number, fret: number): ViewStyle {
     return {
       position: "absolute",
@@ -96,8 +100,7 @@ export function FretboardView(props: FretboardViewProps): ReactElement {
         key={key}
         aria-label={`${speakScaleNote(note)}, ${speakPosition(position)}`}
         aria-busy={position === activePosition}
-        // Twelve frets across the narrowest phone are each a little under a touch target.
-        hitSlop={Math.max(0, Math.ceil((sizes.touchTarget - geometry.fretWidth) / 2))}
+        hitSlop={hitSlop}
         onPress={() => onPressNote(midi)}
         style={style}
       >

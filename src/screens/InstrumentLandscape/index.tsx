@@ -2,7 +2,7 @@ import { type RouteProp, useFocusEffect, useNavigation, useRoute } from "@react-
 import Minimize2 from "lucide-react-native/icons/minimize-2";
 import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { InstrumentDiagram } from "@/components/InstrumentDiagram";
@@ -49,11 +49,8 @@ export function InstrumentLandscapeScreen(): ReactElement {
           <ScalePlayButton isPlaying={player.isPlaying} onPress={player.toggleRun} />
         </View>
       </View>
-      {/* Scrolls only where the strings cannot all have the height of a touch target. */}
-      <ScrollView
-        alwaysBounceVertical={false}
+      <View
         style={styles.diagram}
-        contentContainerStyle={styles.diagramContent}
         onLayout={({ nativeEvent }) => setDiagramHeight(nativeEvent.layout.height)}
       >
         <InstrumentDiagram
@@ -63,7 +60,7 @@ export function InstrumentLandscapeScreen(): ReactElement {
           onPressNote={player.playNote}
           expandedHeight={diagramHeight}
         />
-      </ScrollView>
+      </View>
     </SafeAreaView>
   );
 }
@@ -82,6 +79,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   title: { flexGrow: 100, flexBasis: 150 },
   controls: { flexGrow: 1, flexBasis: 288, flexDirection: "row", gap: spacing.md },
   labelControl: { flex: 1 },
-  diagram: { flex: 1, marginBottom: spacing.xs },
-  diagramContent: { flexGrow: 1, justifyContent: "center" },
+  diagram: { flex: 1, justifyContent: "center", marginBottom: spacing.xs, overflow: "hidden" },
 }));
