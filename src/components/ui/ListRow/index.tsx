@@ -46,12 +46,7 @@ export function ListRow({
     <>
       {RowIcon && <RowIcon color={titleColor} size={sizes.icon} />}
       <View style={styles.wrappingContent}>
-        <View
-          style={[
-            styles.titles,
-            (subtitle !== undefined || Boolean(trailing)) && styles.wrappingTitles,
-          ]}
-        >
+        <View style={[styles.titles, subtitle !== undefined && styles.wrappingTitles]}>
           <AppText variant={isSelected ? "bodyStrong" : "body"} color={titleColor}>
             {title}
           </AppText>
@@ -62,8 +57,8 @@ export function ListRow({
             {value}
           </AppText>
         )}
-        {trailing}
       </View>
+      {trailing}
       {isSelected && <Check color={colors.text} size={sizes.icon} />}
       {hasChevron && (
         <View style={styles.chevron}>
