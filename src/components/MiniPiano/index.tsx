@@ -86,6 +86,7 @@ export function MiniPiano({
           isBlack ? styles.blackKey : styles.whiteKey,
           blackKeyFrame,
           isSounding && { backgroundColor: solid },
+          isSounding && isBlack && styles.soundingBlackKey,
         ]}
       >
         {isSounding &&
@@ -142,5 +143,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: 3,
     backgroundColor: colors.blackKey,
   },
+  // Separates it from a sounding white key beneath.
+  soundingBlackKey: { boxShadow: `0 0 0 1px ${colors.whiteKey}` },
   label: { fontFamily: fonts.bold },
 }));

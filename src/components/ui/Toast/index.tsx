@@ -3,11 +3,13 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import { createThemedStyles, fonts, radii, spacing, useTheme } from "@/themes";
+import { createThemedStyles, fonts, radii, sizes, spacing, useTheme } from "@/themes";
 
 import { AppText } from "../AppText";
+import { useContentWidth } from "../Screen";
 
 const TOAST_DURATION_MS = 3500;
+const MAX_WIDTH = 420;
 
 export function showToast(message: string): void {
   Toast.show({ type: "message", text1: message });
@@ -17,8 +19,9 @@ export function showToast(message: string): void {
 function ToastMessage({ message }: { message?: string }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const width = Math.min(useContentWidth(), MAX_WIDTH);
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, { width }]}>
       <AppText variant="control" color={colors.onPrimary} isCentered style={styles.message}>
         {message}
       </AppText>
@@ -48,8 +51,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
     // It covers the top bar, whose buttons stay usable.
     pointerEvents: "none",
-    maxWidth: 420,
-    marginHorizontal: spacing.gutter,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
     paddingHorizontal: spacing.gutter + 2,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
