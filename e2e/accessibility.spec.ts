@@ -14,8 +14,6 @@ async function findAxeViolations(page: Page): Promise<string[]> {
     (window as unknown as { axe: typeof axe }).axe.run("#root", {
       runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"],
       rules: {
-        // Keyboard scrolling is a desktop concern; a phone's screen reader scrolls by gesture.
-        "scrollable-region-focusable": { enabled: false },
         // "B♭m7" is spoken as "B flat minor seven". WCAG 2.5.3 exempts symbols; axe cannot tell.
         "label-content-name-mismatch": { enabled: false },
       },

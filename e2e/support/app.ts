@@ -33,14 +33,15 @@ export async function openScene(
   await waitForStableLayout(page);
 }
 
-/** Waits until no sheet has moved for ten frames. */
+/** Waits until no control has moved for ten frames. */
 export async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     let previousPositions = "";
     for (let stableFrameCount = 0; stableFrameCount < 10; stableFrameCount++) {
       await new Promise(requestAnimationFrame);
-      const positions = [...document.querySelectorAll('[role="dialog"] [role="button"]')]
-        .map((element) => element.getBoundingClientRect().top)
+      const positions = [...document.querySelectorAll('[role="button"], [role="radio"]')]
+        .map((element) => element.getBoundingClientRect())
+        .flatMap(({ left, top }) => [left, top])
         .join();
       if (positions !== previousPositions) stableFrameCount = 0;
       previousPositions = positions;

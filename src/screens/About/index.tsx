@@ -60,9 +60,12 @@ export function AboutScreen(): ReactElement {
       </ListGroup>
       {openLicence && (
         <Sheet title={openLicence.title} onClose={() => setOpenLicence(null)}>
-          <AppText variant="secondary" style={styles.licenceText}>
-            {openLicence.text}
-          </AppText>
+          {/* Focusable, so that a hardware keyboard can scroll it. */}
+          <View tabIndex={0}>
+            <AppText variant="secondary" style={styles.licenceText}>
+              {openLicence.text}
+            </AppText>
+          </View>
         </Sheet>
       )}
     </Screen>
