@@ -9,9 +9,9 @@ import { browserSecureStorage } from "./secureStorage";
 
 /** A browser scrolls a clipped view to reveal the focused element, which shifts an opening sheet. */
 function resetClippedViewScroll({ target }: Event): void {
-  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden") {
-    target.scrollTop = 0;
-  }
+  // Any assignment would also cancel a horizontal list's animated scroll.
+  if (!(target instanceof HTMLDivElement) || target.scrollTop === 0) return;
+  if (getComputedStyle(target).overflowY === "hidden") target.scrollTop = 0;
 }
 
 /** Stand-ins for what a browser lacks. */
