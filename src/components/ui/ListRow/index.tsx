@@ -58,7 +58,7 @@ export function ListRow({
           </AppText>
         )}
       </View>
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
       {isSelected && <Check color={colors.text} size={sizes.icon} />}
       {hasChevron && (
         <View style={styles.chevron}>
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexShrink: 1, gap: 1, paddingVertical: spacing.xs },
   wrappingTitles: { flexBasis: "40%", paddingVertical: 6 },
   value: { flexShrink: 1 },
+  trailing: { marginLeft: -spacing.xs },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });
