@@ -9,14 +9,15 @@ import { EmptyState, Screen } from "@/components/ui";
 export function MissingSong(): ReactElement {
   const { t } = useTranslation("editor");
   const navigation = useNavigation();
-  const returnHome = (): void => navigation.dispatch(StackActions.popTo("Home"));
+  const openSongList = (): void =>
+    navigation.dispatch(StackActions.popTo("Home", { screen: "Songs" }));
   return (
-    <Screen onBack={returnHome}>
+    <Screen onBack={openSongList}>
       <EmptyState
         icon={FileX}
         title={t("missing.title")}
         message={t("missing.message")}
-        action={{ label: t("missing.action"), onPress: returnHome }}
+        action={{ label: t("missing.action"), onPress: openSongList }}
       />
     </Screen>
   );

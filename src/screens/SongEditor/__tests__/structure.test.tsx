@@ -1,6 +1,6 @@
 import { readChips, renderEditor } from "@test/editor";
-import { enterText, longPress, press } from "@test/interactions";
-import { advanceTime } from "@test/renderApp";
+import { enterText, longPress, openTab, press } from "@test/interactions";
+import { advanceTime, renderApp } from "@test/renderApp";
 import { createSong } from "@test/songs/createSong";
 import { act, screen } from "@testing-library/react-native";
 
@@ -115,5 +115,19 @@ describe("history and storage", () => {
     act(() => stores.songs.getState().deleteSong(TWO_SECTIONS.id));
     await advanceTime(0);
     expect(screen.getByText("This song is gone")).toBeOnTheScreen();
+  });
+
+  test("a deleted song that was opened from the Circle leads back to the song list", async () => {
+    const { stores } = await renderApp({
+      songs: [TWO_SECTIONS],
+      selection: { openSongId: TWO_SECTIONS.id },
+    });
+    await openTab("Circle");
+    await press(/^Open Harbour Lights/);
+    act(() => stores.songs.getState().deleteSong(TWO_SECTIONS.id));
+
+    await press("Back to my songs");
+
+    expect(screen.getByRole("tab", { name: "Songs" })).toBeSelected();
   });
 });
