@@ -18,7 +18,7 @@ type ChordChipProps = TouchableProps & {
   label: ChordLabel;
   /** Inverts the chip: the chord is sounding or chosen. */
   isActive?: boolean;
-  /** For a row of choices, which is lower than a row of bars. */
+  /** For a row of choices, which is less tall than a row of bars. */
   isShort?: boolean;
   /** In points. Without it the chip shares its row equally and measures itself. */
   width?: number;
@@ -36,12 +36,12 @@ export function ChordChip({
 }: ChordChipProps): ReactElement {
   const { colors, harmony, usesShapes } = useTheme();
   const [measuredWidth, setMeasuredWidth] = useState(UNMEASURED_WIDTH);
-  const fontScale = useChipScale();
+  const chipScale = useChipScale();
   const height = useChipHeight(isShort);
   const { symbolLines, symbolSize, numeralSize } = fitChordLabel(
     label,
     width ?? measuredWidth,
-    fontScale,
+    chipScale,
     usesShapes,
   );
   const { text, tint, solid, onSolid } = harmony[label.harmonicFunction];
@@ -71,7 +71,7 @@ export function ChordChip({
           color={isActive ? onSolid : colors.text}
           allowFontScaling={false}
           numberOfLines={1}
-          style={{ fontSize: symbolSize, lineHeight: (24 * fontScale) / symbolLines.length + 2 }}
+          style={{ fontSize: symbolSize, lineHeight: (24 * chipScale) / symbolLines.length + 2 }}
         >
           {line}
         </AppText>
@@ -85,7 +85,7 @@ export function ChordChip({
           color={accentColor}
           allowFontScaling={false}
           numberOfLines={1}
-          style={{ fontSize: numeralSize, lineHeight: 15 * fontScale }}
+          style={{ fontSize: numeralSize, lineHeight: 15 * chipScale }}
         >
           {label.numeral}
         </AppText>

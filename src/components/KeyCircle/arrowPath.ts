@@ -15,7 +15,7 @@ const END_OFFSET_DEGREES = 10.5;
 const END_DEPTH = 10;
 /** Separates the two opposite arrows between neighbours on one ring. */
 const DIRECTION_OFFSET = 6;
-/** The offsets from a seam of the tracks that keep far arrows apart. */
+/** Radial offsets from a ring boundary, one for each track, which keep far arrows apart. */
 const TRACK_OFFSETS = [0, -3.5, 3.5];
 /** A far arrow joins its track this far from its wedge's axis. */
 const JOIN_DEGREES = 17;
@@ -67,7 +67,7 @@ function listExitPoints({ ring, index }: CirclePosition, side: number, radius: n
     : [end, toSidePoint(radius, JOIN_DEGREES)];
 }
 
-/** An arc along the seam between two rings, where it crosses no label. */
+/** An arc along the boundary between two rings, where it crosses no label. */
 function buildTrackRoute({ from, to }: PositionPair, trackOffset: number): Point[] {
   const hasDiminishedEnd = from.ring === "diminished" || to.ring === "diminished";
   const radius = RINGS[hasDiminishedEnd ? "diminished" : "minor"].outerRadius + trackOffset;
@@ -126,7 +126,7 @@ function formatArrow(route: readonly Point[]): ArrowPaths {
 
 /**
  * Adds SVG paths to arrows between two different wedges: straight between near ones, and along a
- * seam between far ones, each on the next track so that they stay apart.
+ * ring boundary between far ones, each on the next track so that they stay apart.
  */
 export function routeArrows<Arrow extends PositionPair>(
   arrows: readonly Arrow[],

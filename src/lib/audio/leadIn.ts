@@ -1,6 +1,6 @@
 import { getBarKey, getBarSeconds, repeatBars, type TrackBar, type TrackPlan } from "./trackPlan";
 
-/** Changing from the lead-in to the loop leaves a short gap, so it is put off this long. */
+/** Changing from the lead-in to the loop leaves a short gap, so it is deferred this long. */
 const MIN_LEAD_IN_SECONDS = 120;
 /** The most audio that is mixed before playback starts. A repeated bar is mixed once. */
 const MAX_DISTINCT_SECONDS = 300;
